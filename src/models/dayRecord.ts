@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { amountSchema, dateKeySchema, idSchema, noteSchema, timestampSchema } from './fieldSchemas';
+
+export const ANSWERED_STATES = ['kept', 'essentials', 'frozen', 'spent'] as const;
+export const answeredStateSchema = z.enum(ANSWERED_STATES);
+export type AnsweredState = z.infer<typeof answeredStateSchema>;
+
+/** `unanswered` is the absence of a record and is never stored. */
+export type DayState = AnsweredState | 'unanswered';
+
+export const dayRecordSchema = z.object({
+  date: dateKeySchema,
+  state: answeredStateSchema,
+  amount: amountSchema.optional(),
+  savedAmount: amountSchema.optional(),
+  categoryIds: z.array(idSchema),
+  note: noteSchema.optional(),
+  source: z.enum(['app', 'widget']),
+  updatedAt: timestampSchema,
+});
+export type DayRecord = z.infer<typeof dayRecordSchema>;
+
+/** An omitted field retains its stored value; a field set to `undefined` is cleared. */
+export type DayChange = Pick<DayRecord, 'date' | 'state'> &
+  Partial<Pick<DayRecord, 'amount' | 'savedAmount' | 'categoryIds' | 'note' | 'source'>>;
+
+export type StateCounts = Record<AnsweredState, number>;
+
+export function applyDayChange(
+  existingRecord: DayRecord | undefined,
+  change: DayChange,
+  now: number,
+): DayRecord {
+  const merged = { ...existingRecord, ...change };
+  return {
+    date: change.date,
+    state: change.state,
+    amount: change.state === 'kept' ? undefined : merged.amount,
+    savedAmount: merged.savedAmount,
+    categoryIds: change.state === 'essentials' ? (merged.categoryIds ?? []) : [],
+    note: merged.note || undefined,
+    source: change.source ?? 'app',
+    updatedAt: now,
+  };
+}
+
+export function countStates(records: readonly Pick<DayRecord, 'state'>[]): StateCounts {
+  const counts = { kept: 0, essentials: 0, frozen: 0, spent: 0 };
+  for (const record of records) counts[record.state] += 1;
+  return counts;
+}
+
+export function countNoSpendDays(counts: StateCounts): number {
+  return counts.kept + counts.essentials;
+}

@@ -1,0 +1,65 @@
+import { countDaysBetween, type DateKey, toDayIndex } from '../utils/dateKey';
+import type { DayRecord } from './dayRecord';
+import { compareByDate } from './recordsByYear';
+
+export type Streak = { startDate: DateKey; endDate: DateKey; dayCount: number };
+export type StreakSummary = { currentStreak: number; bestStreak: number; streaks: Streak[] };
+type DatedState = Pick<DayRecord, 'date' | 'state'>;
+
+/** Finds the streaks in `sortedRecords`, oldest first. Records after `today` do not count yet. */
+export function findStreaks(sortedRecords: readonly DatedState[], today: DateKey): Streak[] {
+  const streaks: Streak[] = [];
+  let streak: Streak | undefined;
+  let previousDayIndex = 0;
+  for (const { date, state } of sortedRecords) {
+    if (state === 'spent' || date > today) continue;
+    const dayIndex = toDayIndex(date);
+    if (streak && dayIndex === previousDayIndex + 1) {
+      streak.endDate = date;
+      streak.dayCount += 1;
+    } else {
+      streak = { startDate: date, endDate: date, dayCount: 1 };
+      streaks.push(streak);
+    }
+    previousDayIndex = dayIndex;
+  }
+  return streaks;
+}
+
+/** Concatenates the streaks of consecutive periods, merging those that cross a boundary. */
+export function joinStreaks(streaksByPeriod: readonly (readonly Streak[])[]): Streak[] {
+  const joined: Streak[] = [];
+  for (const streaks of streaksByPeriod) {
+    const last = joined[joined.length - 1];
+    const first = streaks[0];
+    if (last && first && countDaysBetween(last.endDate, first.startDate) === 1) {
+      const dayCount = last.dayCount + first.dayCount;
+      joined.splice(-1, 1, { ...last, endDate: first.endDate, dayCount }, ...streaks.slice(1));
+    } else {
+      joined.push(...streaks);
+    }
+  }
+  return joined;
+}
+
+/** The current streak ends today, or yesterday while today is unanswered. */
+export function summarizeStreaks(
+  streaks: Streak[],
+  today: DateKey,
+  isTodayAnswered: boolean,
+): StreakSummary {
+  const latest = streaks[streaks.length - 1];
+  const isCurrent = latest && countDaysBetween(latest.endDate, today) === (isTodayAnswered ? 0 : 1);
+  return {
+    currentStreak: isCurrent ? latest.dayCount : 0,
+    bestStreak: streaks.reduce((best, { dayCount }) => Math.max(best, dayCount), 0),
+    streaks,
+  };
+}
+
+/** Calculates the streak summary of `records`, which may be in any order. */
+export function calculateStreaks(records: readonly DatedState[], today: DateKey): StreakSummary {
+  const streaks = findStreaks([...records].sort(compareByDate), today);
+  const isTodayAnswered = records.some((record) => record.date === today);
+  return summarizeStreaks(streaks, today, isTodayAnswered);
+}

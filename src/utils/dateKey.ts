@@ -1,0 +1,75 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { DAY_MS } from './duration';
+
+/** A calendar date without a time zone, as `YYYY-MM-DD`. String order is date order. */
+export type DateKey = string;
+
+/** A calendar month as `YYYY-MM`. */
+export type MonthKey = string;
+
+export const DAYS_PER_WEEK = 7;
+const EPOCH_WEEKDAY = 4;
+
+export function toDateKey(date: Date): DateKey {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns the days since 1970-01-01. It allocates no Date, so it suits loops over the history. */
+export function toDayIndex(date: DateKey): number {
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  return Date.UTC(year, monthIndex, getDayOfMonth(date)) / DAY_MS;
+}
+
+export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {
+  return toDayIndex(endDate) - toDayIndex(startDate);
+}
+
+export function shiftDate(date: DateKey, dayCount: number): DateKey {
+  return toDateKey(addDays(parseISO(date), dayCount));
+}
+
+export function shiftMonth(month: MonthKey, monthCount: number): MonthKey {
+  return getMonthKey(toDateKey(addMonths(parseISO(month), monthCount)));
+}
+
+export function getDayOfMonth(date: DateKey): number {
+  return Number(date.slice(8));
+}
+
+export function getMonthKey(date: DateKey): MonthKey {
+  return date.slice(0, 7);
+}
+
+export function getYearKey(dateOrMonth: DateKey | MonthKey): string {
+  return dateOrMonth.slice(0, 4);
+}
+
+export function getLastDateOfMonth(month: MonthKey): DateKey {
+  return toDateKey(lastDayOfMonth(parseISO(month)));
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: DateKey): number {
+  const remainder = (toDayIndex(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
+  );
+}
+
+/** Lists `startDate` to `endDate` inclusive; empty when `endDate` precedes `startDate`. */
+export function listDates(startDate: DateKey, endDate: DateKey): DateKey[] {
+  if (endDate < startDate) return [];
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toDateKey);
+}
