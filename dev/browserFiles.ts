@@ -1,7 +1,12 @@
+import { decodeUtf8 } from '../src/services/files/decodeUtf8';
 import type { FileService, PickedFile } from '../src/services/files/fileService';
 
 function toPickedFile(file: File): PickedFile {
-  return { name: file.name, byteCount: file.size, readText: () => file.text() };
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readText: async () => decodeUtf8(await file.arrayBuffer()),
+  };
 }
 
 /** A download stands in for the share sheet, and a file input for the document picker. */

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { decodeUtf8 } from './decodeUtf8';
 import type { FileService } from './fileService';
 
 const EXPORT_DIRECTORY_NAME = 'Exports';
@@ -26,7 +27,12 @@ export function createDeviceFiles(): FileService {
       if (asset === undefined) return undefined;
 
       const file = new File(asset.uri);
-      return { name: asset.name, byteCount: file.size, readText: () => file.text() };
+      return {
+        name: asset.name,
+        byteCount: file.size,
+        // On iOS, file.text() does not fix the encoding to UTF-8 and throws on invalid bytes.
+        readText: async () => decodeUtf8(await file.bytes()),
+      };
     },
 
     async clearCache() {
