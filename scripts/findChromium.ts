@@ -9,7 +9,7 @@ export function findChromium(): string {
     return process.env.CHROMIUM_PATH;
   }
 
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => existsSync(candidatePath));
