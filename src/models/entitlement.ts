@@ -41,6 +41,10 @@ export function isProActive(entitlement: Entitlement, now: number): boolean {
   return now - entitlement.checkedAt <= ENTITLEMENT_CACHE_TTL_MS;
 }
 
+export function grantsPro({ lifetimeStatus, subscription }: StoreEntitlement): boolean {
+  return lifetimeStatus === 'owned' || subscription !== undefined;
+}
+
 /**
  * Returns the entitlement to cache after a store check. A lifetime unlock takes precedence over a
  * subscription, and a cached one is cleared only by a revocation or by a Restore that lacks it.

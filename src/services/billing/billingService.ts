@@ -37,6 +37,13 @@ export class BillingError extends Error {
   }
 }
 
+/** The user dismissed a store sheet. Only `restore` rejects with it, as it has no such outcome. */
+export class BillingCancelledError extends BillingError {
+  constructor(message: string, options?: ErrorOptions) {
+    super('refused', message, options);
+  }
+}
+
 /** Limits `query` to BILLING_TIMEOUT_MS. Not for a call that opens a payment or sign-in sheet. */
 export function withBillingTimeout<TResult>(
   operationName: string,
