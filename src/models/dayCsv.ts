@@ -18,7 +18,7 @@ import {
   OVERSIZED_IMPORT_MESSAGE,
 } from './csv/importLimits';
 import { parseRow } from './csv/parseRow';
-import { readTable, type Table } from './csv/table';
+import { listIgnoredColumnNames, readTable, type Table } from './csv/table';
 import { formatCategoriesCell, FORMULA_PATTERN } from './csv/textCell';
 
 export type { DayCsvError, DayCsvRow, NumberedRow };
@@ -30,9 +30,12 @@ export {
 
 const BATCH_ROW_COUNT = 1_000;
 
-/** `columns` lists the columns that the file has. A refused file has no rows and one error. */
+/** A refused file has no rows and one error. */
 export type ParsedDayCsv = {
+  /** The known columns that the file has. */
   columns: CsvColumn[];
+  /** The headings of its other columns, as written. */
+  ignoredColumnNames: string[];
   numberedRows: NumberedRow[];
   errors: DayCsvError[];
 };
@@ -83,7 +86,12 @@ function* convertTable(table: Table): ParseTask {
 
   const numberedRows = [...rowsByDate.values()];
   assertStorableRows(numberedRows.map(({ row }) => row));
-  return { columns: [...table.columnIndexes.keys()], numberedRows, errors };
+  return {
+    columns: [...table.columnIndexes.keys()],
+    ignoredColumnNames: listIgnoredColumnNames(table),
+    numberedRows,
+    errors,
+  };
 }
 
 function* createParseTask(text: string): ParseTask {
@@ -93,7 +101,8 @@ function* createParseTask(text: string): ParseTask {
     assertCsvText(text);
     return yield* convertTable(readTable(text));
   } catch (error) {
-    return { columns: [], numberedRows: [], errors: [{ message: getInputErrorMessage(error) }] };
+    const errors = [{ message: getInputErrorMessage(error) }];
+    return { columns: [], ignoredColumnNames: [], numberedRows: [], errors };
   }
 }
 

@@ -12,6 +12,7 @@ export type ConflictingRow = NumberedRow & { existingRecord: DayRecord };
 export type ImportPlan = {
   /** The columns that the file has. Any other column is neither compared nor overwritten. */
   columns: CsvColumn[];
+  ignoredColumnNames: string[];
   newRows: NumberedRow[];
   identicalRows: NumberedRow[];
   conflictingRows: ConflictingRow[];
@@ -60,13 +61,14 @@ function areRowsEqual(left: DayCsvRow, right: DayCsvRow, columns: readonly CsvCo
 }
 
 export function createImportPlan(
-  { columns, numberedRows, errors }: ParsedDayCsv,
+  { columns, ignoredColumnNames, numberedRows, errors }: ParsedDayCsv,
   data: Pick<AppData, 'recordsByYear' | 'categories'>,
 ): ImportPlan {
   const recordsByDate = indexRecordsByDate(listRecords(data.recordsByYear));
   const namesById = indexNamesById(data.categories);
   const plan: ImportPlan = {
     columns,
+    ignoredColumnNames,
     newRows: [],
     identicalRows: [],
     conflictingRows: [],

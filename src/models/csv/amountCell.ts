@@ -16,6 +16,8 @@ const CURRENCY =
   '[A-Z]{0,3}[$£¥฿円元￥\\u20A0-\\u20CF]|[A-Z]{3}|(?:kr|Fr|Rs)\\.?|zł|Kč|Ft|lei|Rp|RM|R';
 const CURRENCY_PATTERN = new RegExp(`^(?:${CURRENCY})|(?:${CURRENCY})$`);
 
+const EXPONENT_PATTERN = /\de[+-]?\d/i;
+
 function removeCurrency(cell: string): string {
   return cell.replace(CURRENCY_PATTERN, '').trim();
 }
@@ -46,6 +48,12 @@ export function parseAmountCell(
 ): number | undefined {
   if (cell === '') return undefined;
   if (cell.length > MAX_AMOUNT_LENGTH) throw createAmountError(cell, 'Enter only a number.');
+  if (EXPONENT_PATTERN.test(cell)) {
+    throw createAmountError(
+      cell,
+      'Your spreadsheet may have rounded it. Format the column as numbers and save it again.',
+    );
+  }
 
   const text = removeCurrency(cell);
   if (fileSeparator === undefined && isAmbiguousAmount(text)) {

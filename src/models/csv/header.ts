@@ -17,8 +17,8 @@ const COLUMN_ALIASES: Record<CsvColumn, string[]> = {
   note: ['note', 'notes'],
 };
 
-/** `names` holds the normalised name of every cell of the header row. */
-export type Header = { lineNumber: number; delimiter: string; names: string[] };
+/** `names` holds the normalised form of each of `cells`. */
+export type Header = { lineNumber: number; delimiter: string; cells: string[]; names: string[] };
 
 /** "Saved amount (€)" and "saved_amount" both become "savedamount". */
 function normalizeColumnName(cell: string): string {
@@ -40,7 +40,12 @@ export function findHeader(text: string): Header | undefined {
       const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
       const names = cells.map(normalizeColumnName);
       if (findColumnName(names, 'date') && findColumnName(names, 'state')) {
-        return { lineNumber: lineIndex + 1, delimiter, names };
+        return {
+          lineNumber: lineIndex + 1,
+          delimiter,
+          cells: cells.map((cell) => cell.trim()),
+          names,
+        };
       }
     }
   }

@@ -7,13 +7,16 @@ import { parseLoopValueCell, parseStateCell } from './stateCell';
 import { getCell, type Table, type TableRow } from './table';
 import { parseCategoriesCell, parseNoteCell } from './textCell';
 
+// A comma between digits, where the digits before it have no decimals of their own.
+const SPLIT_AMOUNT_PATTERN = /^\D*\d+(\.\d{3})*,\d/;
+
 /** Finds an amount such as 14,99 that its unquoted comma has split into two cells. */
 function findSplitAmount(table: Table, { cells }: TableRow): string | undefined {
   if (table.header.delimiter !== ',') return undefined;
   return [table.columnIndexes.get('amount'), table.columnIndexes.get('savedAmount')]
     .filter((cellIndex) => cellIndex !== undefined)
     .map((cellIndex) => cells.slice(cellIndex, cellIndex + 2).join(','))
-    .find((text) => /^\D*[\d.]*\d,\d/.test(text) && !/\.\d\d?,/.test(text));
+    .find((text) => SPLIT_AMOUNT_PATTERN.test(text));
 }
 
 /** Empty surplus cells are accepted, unless they result from a split amount. */

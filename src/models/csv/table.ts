@@ -5,8 +5,8 @@ import type { CsvColumn } from './csvRow';
 import { findHeader, type Header, indexColumns } from './header';
 import { MAX_IMPORT_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from './importLimits';
 
-/** The height of an Excel sheet. Empty rows have their own limit, as a sheet may save them all. */
-const MAX_EMPTY_ROW_COUNT = 2 ** 20;
+/** Bounds the work on empty rows between the data, which MAX_IMPORT_ROW_COUNT does not count. */
+const MAX_EMPTY_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
 
 /** A non-empty row below the header, with trimmed cells. */
 export type TableRow = { lineNumber: number; cells: string[] };
@@ -23,6 +23,12 @@ function normalizeLineEndings(text: string): string {
 
 function removeLeadingLines(text: string, lineCount: number): string {
   return text.slice(text.split('\n', lineCount).join('\n').length + 1);
+}
+
+/** A spreadsheet can save a million empty rows. The result ends with one line break. */
+function removeTrailingEmptyRows(text: string): string {
+  const throughLastContentLine = /^[^]*[^\s,;|][^\n]*/.exec(text)?.[0] ?? '';
+  return `${throughLastContentLine}\n`;
 }
 
 /** Papa Parse recognises an opening quote only as the first character of a cell. */
@@ -87,8 +93,7 @@ export function readTable(text: string): Table {
   const columnIndexes = indexColumns(header);
 
   const body = removeLeadingLines(normalizeLineEndings(text), header.lineNumber);
-  // Papa Parse accepts spaces after a closing quote only before a delimiter or a line break.
-  const rows = splitRows(`${body}\n`, header);
+  const rows = splitRows(removeTrailingEmptyRows(body), header);
   if (rows.length === 0) {
     throw new CsvInputError('This file has column names but no days. There is nothing to import.');
   }
@@ -100,6 +105,11 @@ export function readTable(text: string): Table {
 export function getCell(table: Table, row: TableRow, column: CsvColumn): string {
   const cellIndex = table.columnIndexes.get(column);
   return cellIndex === undefined ? '' : (row.cells[cellIndex] ?? '');
+}
+
+export function listIgnoredColumnNames({ header, columnIndexes }: Table): string[] {
+  const usedIndexes = new Set(columnIndexes.values());
+  return header.cells.filter((cell, cellIndex) => cell !== '' && !usedIndexes.has(cellIndex));
 }
 
 export function listCells(table: Table, column: CsvColumn): string[] {
