@@ -18,7 +18,7 @@ export type Table = { header: Header; columnIndexes: Map<CsvColumn, number>; row
  */
 function normalizeLineEndings(text: string): string {
   const firstLineEnding = /[\r\n]/.exec(text)?.[0];
-  return firstLineEnding === '\r' ? text.replace(/\r\n?/g, '\n') : text;
+  return firstLineEnding === '\r' ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
 }
 
 function removeLeadingLines(text: string, lineCount: number): string {
@@ -33,7 +33,7 @@ function removeTrailingEmptyRows(text: string): string {
 
 /** Papa Parse recognises an opening quote only as the first character of a cell. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  if (!text.includes(' "')) return text;
+  if (!text.includes(`${delimiter} `) || !text.includes(' "')) return text;
   const quotedCellPattern = new RegExp(`(^|[\\n${delimiter}]) *((?:"[^"]*")+)`, 'g');
   return text.replace(quotedCellPattern, '$1$2');
 }
