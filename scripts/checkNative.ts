@@ -37,14 +37,18 @@ const NATIVE_CHECKS: Record<string, NativeCheck> = {
   'Patches are applied': checkPatches,
 };
 
+function reportFailure(title: string, error: unknown): void {
+  console.error(`FAIL ${title}\n${String(error)}`);
+  process.exitCode = 1;
+}
+
 async function runChecks(buildDirectory: string): Promise<void> {
   for (const [title, runCheck] of Object.entries(NATIVE_CHECKS)) {
     try {
       await runCheck(buildDirectory);
       console.log(`PASS ${title}`);
     } catch (error) {
-      console.error(`FAIL ${title}\n${String(error)}`);
-      process.exitCode = 1;
+      reportFailure(title, error);
     }
   }
 }
@@ -57,6 +61,8 @@ async function checkNative(): Promise<void> {
     console.log('Exporting the production bundles');
     exportBundles(buildDirectory);
     await runChecks(buildDirectory);
+  } catch (error) {
+    reportFailure('Prebuild and export', error);
   } finally {
     rmSync(buildDirectory, { recursive: true });
   }
