@@ -20,7 +20,7 @@ export type EssentialCategory = z.infer<typeof essentialCategorySchema>;
 
 /** Category names are unique under this normalisation. */
 export function normalizeCategoryName(name: string): string {
-  return name.trim().toLowerCase();
+  return name.trim().normalize().toLowerCase();
 }
 
 export function createDefaultCategories(generateId: () => string): EssentialCategory[] {
@@ -30,4 +30,12 @@ export function createDefaultCategories(generateId: () => string): EssentialCate
     order,
     archived: false,
   }));
+}
+
+export function findCategoryByName(
+  categories: readonly EssentialCategory[],
+  name: string,
+): EssentialCategory | undefined {
+  const normalizedName = normalizeCategoryName(name);
+  return categories.find((category) => normalizeCategoryName(category.name) === normalizedName);
 }

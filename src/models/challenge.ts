@@ -15,5 +15,6 @@ export const challengeSchema = z.object({
   targetSaving: amountSchema.optional(),
   targetNoSpendDays: dayCountSchema.optional(),
   status: z.enum(['active', 'done', 'abandoned']),
+  abandonedDate: dateKeySchema.optional(),
 });
 export type Challenge = z.infer<typeof challengeSchema>;

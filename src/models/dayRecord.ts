@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { amountSchema, dateKeySchema, idSchema, noteSchema, timestampSchema } from './fieldSchemas';
+import type { DateKey } from '../utils/dateKey';
+import { sumAmounts } from './amount';
+import {
+  amountSchema,
+  dateKeySchema,
+  idSchema,
+  MAX_AMOUNT,
+  noteSchema,
+  timestampSchema,
+} from './fieldSchemas';
 
 export const ANSWERED_STATES = ['kept', 'essentials', 'frozen', 'spent'] as const;
 export const answeredStateSchema = z.enum(ANSWERED_STATES);
@@ -42,6 +51,20 @@ export function applyDayChange(
     note: merged.note || undefined,
     source: change.source ?? 'app',
     updatedAt: now,
+  };
+}
+
+/** Marks `date` as spent and adds `price` to the amount that the day already has. */
+export function createPurchaseChange(
+  date: DateKey,
+  existingRecord: DayRecord | undefined,
+  price: number | undefined,
+): DayChange {
+  if (price === undefined) return { date, state: 'spent' };
+  return {
+    date,
+    state: 'spent',
+    amount: Math.min(MAX_AMOUNT, sumAmounts([existingRecord?.amount, price])),
   };
 }
 

@@ -42,6 +42,10 @@ export function joinStreaks(streaksByPeriod: readonly (readonly Streak[])[]): St
   return joined;
 }
 
+export function getLongestDayCount(streaks: readonly Streak[]): number {
+  return streaks.reduce((longest, { dayCount }) => Math.max(longest, dayCount), 0);
+}
+
 /** The current streak ends today, or yesterday while today is unanswered. */
 export function summarizeStreaks(
   streaks: Streak[],
@@ -52,7 +56,7 @@ export function summarizeStreaks(
   const isCurrent = latest && countDaysBetween(latest.endDate, today) === (isTodayAnswered ? 0 : 1);
   return {
     currentStreak: isCurrent ? latest.dayCount : 0,
-    bestStreak: streaks.reduce((best, { dayCount }) => Math.max(best, dayCount), 0),
+    bestStreak: getLongestDayCount(streaks),
     streaks,
   };
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '../utils/duration';
+import { sumAmounts } from './amount';
 import {
   amountSchema,
   createRequiredTextSchema,
@@ -9,6 +11,7 @@ import {
 } from './fieldSchemas';
 
 export const MAX_WAIT_ITEM_NAME_LENGTH = 60;
+export const WAIT_DURATION_MS = DAY_MS;
 
 export const waitItemSchema = z.object({
   id: idSchema,
@@ -21,3 +24,33 @@ export const waitItemSchema = z.object({
   resolvedAt: timestampSchema.optional(),
 });
 export type WaitItem = z.infer<typeof waitItemSchema>;
+export type WaitItemFields = Pick<WaitItem, 'name' | 'price' | 'note'>;
+export type WaitDecision = 'letGo' | 'bought' | 'waitAgain';
+
+export function isWaitItemOpen({ status }: WaitItem): boolean {
+  return status === 'waiting' || status === 'ready';
+}
+
+/** Readiness follows from `dueAt`, so no write is needed when an item becomes due. */
+export function isWaitItemReady(item: WaitItem, now: number): boolean {
+  return isWaitItemOpen(item) && item.dueAt <= now;
+}
+
+export function createWaitItem(id: string, fields: WaitItemFields, now: number): WaitItem {
+  return { id, ...fields, createdAt: now, dueAt: now + WAIT_DURATION_MS, status: 'waiting' };
+}
+
+export function applyWaitDecision(item: WaitItem, decision: WaitDecision, now: number): WaitItem {
+  if (decision === 'waitAgain')
+    return { ...item, status: 'waiting', dueAt: now + WAIT_DURATION_MS };
+  return { ...item, status: decision, resolvedAt: now };
+}
+
+export function sumLetGoPrices(items: readonly Pick<WaitItem, 'status' | 'price'>[]): number {
+  return sumAmounts(items.filter((item) => item.status === 'letGo').map((item) => item.price));
+}
+
+/** Returns the first http or https URL in `note`. Other schemes are never opened. */
+export function findWebUrl(note: string | undefined): string | undefined {
+  return note?.match(/(?:^|[\s(])(https?:\/\/\S*[^\s.,;:!?)])/i)?.[1];
+}

@@ -2,6 +2,8 @@ const SHARED_COLORS = {
   primary: '#2B6CE8',
   onPrimary: '#FFFFFF',
   progress: '#448AFF',
+  progressMuted: '#448AFF66',
+  spentBar: '#F0914A',
   dangerFill: '#C62828',
   scrim: '#00000099',
 } as const;

@@ -7,15 +7,20 @@ export const DIAL_START_DEGREES = 135;
 export const DIAL_SWEEP_DEGREES = 270;
 export const DIAL_ARC_LENGTH = (2 * Math.PI * DIAL_ARC_RADIUS * DIAL_SWEEP_DEGREES) / 360;
 
-const TICK_COUNT = 41;
-const MAJOR_TICK_INTERVAL = 5;
-const TICK_OUTER_RADIUS = 104;
+export const DIAL_TICKS = {
+  count: 41,
+  majorInterval: 5,
+  outerRadius: 104,
+  majorLength: 10,
+  minorLength: 5,
+} as const;
 
 export type Point = { x: number; y: number };
 type Tick = { fraction: number; isMajor: boolean; path: string };
 
 /** Returns the point at `fraction` (0 to 1) of the sweep, `radius` units from the centre. */
 export function getDialPoint(fraction: number, radius: number = DIAL_ARC_RADIUS): Point {
+  'worklet';
   const radians = ((DIAL_START_DEGREES + fraction * DIAL_SWEEP_DEGREES) * Math.PI) / 180;
   return {
     x: DIAL_CENTER + radius * Math.cos(radians),
@@ -34,11 +39,12 @@ export function buildArcPath(fraction: number): string {
   return `M ${start} A ${DIAL_ARC_RADIUS} ${DIAL_ARC_RADIUS} 0 ${largeArcFlag} 1 ${end}`;
 }
 
-const TICKS: Tick[] = Array.from({ length: TICK_COUNT }, (_, index) => {
-  const fraction = index / (TICK_COUNT - 1);
-  const isMajor = index % MAJOR_TICK_INTERVAL === 0;
-  const outer = getDialPoint(fraction, TICK_OUTER_RADIUS);
-  const inner = getDialPoint(fraction, TICK_OUTER_RADIUS - (isMajor ? 10 : 5));
+const TICKS: Tick[] = Array.from({ length: DIAL_TICKS.count }, (_, index) => {
+  const fraction = index / (DIAL_TICKS.count - 1);
+  const isMajor = index % DIAL_TICKS.majorInterval === 0;
+  const outer = getDialPoint(fraction, DIAL_TICKS.outerRadius);
+  const length = isMajor ? DIAL_TICKS.majorLength : DIAL_TICKS.minorLength;
+  const inner = getDialPoint(fraction, DIAL_TICKS.outerRadius - length);
   return { fraction, isMajor, path: `M ${formatPoint(outer)} L ${formatPoint(inner)}` };
 });
 

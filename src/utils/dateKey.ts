@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,6 +14,9 @@ export type DateKey = string;
 
 /** A calendar month as `YYYY-MM`. */
 export type MonthKey = string;
+
+/** Both dates are inclusive. */
+export type DateRange = { startDate: DateKey; endDate: DateKey };
 
 export const DAYS_PER_WEEK = 7;
 const EPOCH_WEEKDAY = 4;
@@ -33,6 +38,10 @@ export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {
 
 export function shiftDate(date: DateKey, dayCount: number): DateKey {
   return toDateKey(addDays(parseISO(date), dayCount));
+}
+
+export function shiftDateByYears(date: DateKey, yearCount: number): DateKey {
+  return toDateKey(addYears(parseISO(date), yearCount));
 }
 
 export function shiftMonth(month: MonthKey, monthCount: number): MonthKey {
@@ -72,4 +81,22 @@ export function listWeekdays(firstWeekday: number): number[] {
 export function listDates(startDate: DateKey, endDate: DateKey): DateKey[] {
   if (endDate < startDate) return [];
   return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toDateKey);
+}
+
+export function listMonths(startMonth: MonthKey, endMonth: MonthKey): MonthKey[] {
+  const interval = { start: parseISO(startMonth), end: parseISO(endMonth) };
+  return eachMonthOfInterval(interval).map((date) => lightFormat(date, 'yyyy-MM'));
+}
+
+/** Splits `month` into rows of seven. Positions outside the month are `undefined`. */
+export function listMonthWeeks(month: MonthKey, firstWeekday: number): (DateKey | undefined)[][] {
+  const dates = listDates(`${month}-01`, getLastDateOfMonth(month));
+  const offset = listWeekdays(firstWeekday).indexOf(getWeekday(`${month}-01`));
+  const weekCount = Math.ceil((offset + dates.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_, index) => dates[weekIndex * DAYS_PER_WEEK + index - offset],
+    ),
+  );
 }

@@ -1,0 +1,3 @@
+export function toggleValue<TValue>(values: readonly TValue[], value: TValue): TValue[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
