@@ -1,0 +1,106 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { COMPACT_FONT_SCALE, Text } from './text';
+
+const TOP_GAP = 12;
+const MIN_BOTTOM_PADDING = 12;
+
+// The default background is an accessibility element that announces itself as a slider.
+function SheetBackground({ style }: ViewProps): ReactElement {
+  return <View className="rounded-t-sheet bg-card" style={style} />;
+}
+
+type SheetProps = {
+  title: string;
+  /** The actions. They stay visible above the keyboard while `children` scrolls. */
+  footer?: ReactNode;
+  canSwipeToClose?: boolean;
+  children: ReactNode;
+};
+
+/** The root of a transparent modal route. Closing the sheet goes back. */
+export function Sheet({
+  title,
+  footer,
+  canSwipeToClose = true,
+  children,
+}: SheetProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  // Dynamic sizing measures the scroll view alone, so the three parts are measured here.
+  const [headerHeight, setHeaderHeight] = useState(1);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  function closeSheet(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={closeSheet}
+      className="flex-1"
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={closeSheet}
+        className="absolute inset-0 bg-scrim"
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={[Math.ceil(headerHeight + contentHeight + footerHeight)]}
+        enableDynamicSizing={false}
+        enablePanDownToClose={canSwipeToClose}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + TOP_GAP}
+        handleComponent={null}
+        backgroundComponent={SheetBackground}
+        onClose={closeSheet}
+      >
+        <View
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          className="pb-1 pl-4 pr-1.5 pt-2.5"
+        >
+          <View className="h-1 w-9 self-center rounded-full bg-border" />
+          <View className="mt-1 flex-row items-center">
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="flex-1"
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="muted" onPress={closeSheet} />
+          </View>
+        </View>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            className="gap-3 px-4"
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          className="gap-1 px-4 pt-3"
+          style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+        >
+          {footer}
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
