@@ -1,0 +1,5 @@
+export interface ClockService {
+  getNow(): number;
+  /** Returns an IANA time zone name. */
+  getTimeZone(): string;
+}
