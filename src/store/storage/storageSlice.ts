@@ -1,0 +1,72 @@
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AppData } from '../../models/appData';
+import type { RootState } from '../types';
+
+export type StorageStatus = 'loading' | 'ready' | 'unreadable' | 'damaged' | 'newerFormat';
+
+type StorageState = {
+  /** Changes are written only while the status is `ready`. */
+  status: StorageStatus;
+  damagedNames: string[];
+  hasRecoveryValues: boolean;
+  hasSaveError: boolean;
+};
+
+const initialState: StorageState = {
+  status: 'loading',
+  damagedNames: [],
+  hasRecoveryValues: false,
+  hasSaveError: false,
+};
+
+const storageSlice = createSlice({
+  name: 'storage',
+  initialState,
+  reducers: {
+    storageStateChanged(state, action: PayloadAction<Partial<StorageState>>) {
+      Object.assign(state, action.payload);
+    },
+    saveFailed(state) {
+      state.hasSaveError = true;
+    },
+  },
+});
+
+export const storageReducer = storageSlice.reducer;
+export const { storageStateChanged, saveFailed } = storageSlice.actions;
+
+export const selectStorageState = (state: RootState): StorageState => state.storage;
+export const selectIsStorageReady = (state: RootState): boolean => state.storage.status === 'ready';
+
+export const selectAppData = createSelector(
+  [
+    (state: RootState) => state.categories,
+    (state: RootState) => state.checklist,
+    (state: RootState) => state.waitItems,
+    (state: RootState) => state.urgeSession,
+    (state: RootState) => state.challenges,
+    (state: RootState) => state.settings,
+    (state: RootState) => state.widgetInbox,
+    (state: RootState) => state.recordsByYear,
+  ],
+  (
+    categories,
+    checklist,
+    waitItems,
+    urgeSession,
+    challenges,
+    settings,
+    widgetInbox,
+    recordsByYear,
+  ): AppData => ({
+    categories,
+    checklist,
+    waitItems,
+    urgeSession,
+    challenges,
+    settings,
+    widgetInbox,
+    recordsByYear,
+  }),
+);
