@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { IconTile } from '../../components/icon-tile';
+import { Text } from '../../components/text';
+import { countNoSpendDays, countStates, type DayRecord } from '../../models/dayRecord';
+import { selectCategories } from '../../store/categories/categoriesSlice';
+import {
+  selectCanFreezeDate,
+  selectStreakSummary,
+  selectVisibleRecords,
+} from '../../store/days/daySelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectFormatters } from '../../store/settings/settingsSlice';
+import type { RootState } from '../../store/types';
+import {
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getMonthKey,
+  getWeekday,
+  listDates,
+  shiftDate,
+} from '../../utils/dateKey';
+import { STATE_PHRASES } from '../day/dayText';
+import { useDayActions } from '../day/useDayActions';
+import { WeekGrid } from '../day/week-grid';
+import { describeNextMilestone } from './streakText';
+
+function selectSubtitle(state: RootState, record: DayRecord): string {
+  switch (record.state) {
+    case 'kept':
+      return describeNextMilestone(selectStreakSummary(state).currentStreak);
+    case 'essentials': {
+      const categories = selectCategories(state).filter(({ id }) =>
+        record.categoryIds.includes(id),
+      );
+      return categories.map(({ name }) => name).join(', ') || 'Essentials never break a run.';
+    }
+    case 'frozen':
+      return 'Your run carries on.';
+    case 'spent': {
+      const monthRecords = selectVisibleRecords(
+        state,
+        `${getMonthKey(record.date)}-01`,
+        record.date,
+      );
+      const noSpendDayCount = countNoSpendDays(countStates(monthRecords));
+      if (noSpendDayCount === 0) return 'Tomorrow is a fresh start.';
+      return `${noSpendDayCount} of ${getDayOfMonth(record.date)} days this month still stand.`;
+    }
+  }
+}
+
+export function AnswerSummary({
+  record,
+  onEdit,
+}: {
+  record: DayRecord;
+  onEdit(): void;
+}): ReactElement {
+  const { date, state, amount, savedAmount } = record;
+  const { formatMoney } = useAppSelector(selectFormatters);
+  const subtitle = useAppSelector((rootState) => selectSubtitle(rootState, record));
+  const canFreeze = useAppSelector((rootState) => selectCanFreezeDate(rootState, date));
+  const { answerDay } = useDayActions();
+  const weekStartDate = shiftDate(date, 1 - DAYS_PER_WEEK);
+  const amountLabel = amount === undefined ? 'Add an amount' : `${formatMoney(amount)} spent`;
+  const savedLabel =
+    savedAmount === undefined ? 'Add what you saved' : `${formatMoney(savedAmount)} saved`;
+
+  return (
+    <View className="-mb-2">
+      <View className="mb-4 flex-row items-center gap-3">
+        <IconTile tone={state} />
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            Today is {STATE_PHRASES[state]}
+          </Text>
+          <Text variant="detail" color="muted">
+            {subtitle}
+          </Text>
+        </View>
+        <Button variant="text" size="small" label="Edit" onPress={onEdit} className="-mx-2" />
+      </View>
+      <View className="-mx-0.5">
+        <WeekGrid
+          weeks={[listDates(weekStartDate, date)]}
+          firstWeekday={getWeekday(weekStartDate)}
+        />
+      </View>
+      <View className="mt-1 flex-row flex-wrap justify-evenly">
+        <Button
+          variant="text"
+          size="small"
+          label={state === 'spent' ? amountLabel : savedLabel}
+          onPress={onEdit}
+        />
+        {state === 'spent' && canFreeze && (
+          <Button
+            variant="text"
+            size="small"
+            icon="snow-outline"
+            label="Use freeze"
+            onPress={() => answerDay(date, 'frozen')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

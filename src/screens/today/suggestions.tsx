@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import type { IconName } from '../../components/icon';
+import { SummaryRow } from '../../components/summary-row';
+import { selectRecordCount } from '../../store/days/daySelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings, settingsChanged } from '../../store/settings/settingsSlice';
+import {
+  dismissBackupPrompt,
+  exportBackup,
+  selectIsBackupDue,
+} from '../../store/transfer/exportThunks';
+import { useFileExport } from '../transfer/useFileExport';
+
+type SuggestionCardProps = {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  acceptLabel: string;
+  onAccept(): void;
+  onDismiss(): void;
+};
+
+function SuggestionCard({
+  acceptLabel,
+  onAccept,
+  onDismiss,
+  ...rowProps
+}: SuggestionCardProps): ReactElement {
+  return (
+    <Card className="gap-3">
+      <SummaryRow tone="kept" {...rowProps} />
+      <View className="flex-row gap-2.5">
+        <Button
+          variant="outline"
+          size="small"
+          label="Not now"
+          onPress={onDismiss}
+          className="flex-1"
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={acceptLabel}
+          onPress={onAccept}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}
+
+/** Shows at most one dismissible card: the backup prompt, or else the widget hint. */
+export function Suggestions(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isBackupDue = useAppSelector(selectIsBackupDue);
+  const isWidgetHintDue = useAppSelector(
+    (state) => selectRecordCount(state) > 0 && !selectSettings(state).isWidgetHintDismissed,
+  );
+  const { startExport } = useFileExport(exportBackup);
+
+  function dismissWidgetHint(): void {
+    dispatch(settingsChanged({ isWidgetHintDismissed: true }));
+  }
+
+  function openWidgetGuide(): void {
+    dismissWidgetHint();
+    navigation.navigate('WidgetGuide');
+  }
+
+  if (isBackupDue) {
+    return (
+      <SuggestionCard
+        icon="archive-outline"
+        title="Time for a backup"
+        subtitle="Your record is only on this phone. A backup carries it to the next one."
+        acceptLabel="Back up"
+        onAccept={startExport}
+        onDismiss={() => dispatch(dismissBackupPrompt())}
+      />
+    );
+  }
+  if (!isWidgetHintDue) return null;
+  return (
+    <SuggestionCard
+      icon="apps-outline"
+      title="Answer from your Home Screen"
+      subtitle="A widget takes your No or Yes without opening the app."
+      acceptLabel="Show me"
+      onAccept={openWidgetGuide}
+      onDismiss={dismissWidgetHint}
+    />
+  );
+}
