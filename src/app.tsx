@@ -1,0 +1,62 @@
+import './theme/tailwind.css';
+
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { ConfirmDialogProvider } from './components/confirm-dialog';
+import { ToastHost } from './components/toast';
+import { RootNavigator } from './navigation/root-navigator';
+import { SaveErrorBanner } from './screens/recovery/save-error-banner';
+import type { Services } from './services/services';
+import { ServicesContext } from './services/servicesContext';
+import type { AppStore } from './store/createStore';
+import { watchDevice } from './store/device/watchDevice';
+import { useAppDispatch, useAppSelector } from './store/hooks';
+import { selectStorageState } from './store/storage/storageSlice';
+import { loadAppData } from './store/storage/storageThunks';
+import { useAppFonts } from './theme/useAppFonts';
+
+/** `onReady` is called once the first screen has mounted. */
+type AppProps = { store: AppStore; services: Services; onReady?(): void };
+
+function AppContent({ onReady }: Pick<AppProps, 'onReady'>): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const storageStatus = useAppSelector((state) => selectStorageState(state).status);
+  const areFontsReady = useAppFonts();
+
+  useEffect(() => {
+    void dispatch(loadAppData());
+  }, [dispatch]);
+
+  useEffect(
+    () => (storageStatus === 'ready' ? dispatch(watchDevice()) : undefined),
+    [dispatch, storageStatus],
+  );
+
+  if (!areFontsReady || storageStatus === 'loading') return null;
+  return (
+    <ConfirmDialogProvider>
+      <RootNavigator onReady={onReady} />
+      <ToastHost />
+      <SaveErrorBanner />
+    </ConfirmDialogProvider>
+  );
+}
+
+export function App({ store, services, onReady }: AppProps): ReactElement {
+  return (
+    <Provider store={store}>
+      <ServicesContext value={services}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <StatusBar style="auto" />
+            <AppContent onReady={onReady} />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    </Provider>
+  );
+}
