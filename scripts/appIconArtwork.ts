@@ -33,7 +33,12 @@ function drawDial(colors: DialColors): string {
     <path d="${CHECK_MARK_PATH}" stroke="${colors.checkMark}" stroke-width="22" />`;
 }
 
-/** SVG markup in the dial's view box units. The background overflows any canvas. */
+// The image is opaque because prebuild's resizing gives transparent edges a dark outline.
+function drawSplash(backgroundColor: string, colors: DialColors): string {
+  return `<circle r="1000" fill="${backgroundColor}" />${drawDial(colors)}`;
+}
+
+/** SVG markup in the dial's view box units. Backgrounds overflow any canvas. */
 export const ARTWORK = {
   background: `
     <radialGradient id="face" gradientUnits="userSpaceOnUse" cx="110" cy="-30" r="400">
@@ -46,12 +51,12 @@ export const ARTWORK = {
     <g filter="drop-shadow(0 5px 6px #040A1C80)">
       ${drawDial({ track: '#22345E', ticks: DARK_COLORS.accent, checkMark: 'white' })}
     </g>`,
-  lightSplashDial: drawDial({
+  lightSplash: drawSplash(LIGHT_COLORS.background, {
     track: LIGHT_COLORS.border,
     ticks: deepColor,
     checkMark: LIGHT_COLORS.accent,
   }),
-  darkSplashDial: drawDial({
+  darkSplash: drawSplash(DARK_COLORS.background, {
     track: DARK_COLORS.raised,
     ticks: DARK_COLORS.accent,
     checkMark: DARK_COLORS.text,

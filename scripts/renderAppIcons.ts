@@ -59,9 +59,9 @@ const IMAGE_SPECS: ImageSpec[] = [
     fileName: 'splash-light.png',
     pixelSize: 1024,
     dialScale: 1,
-    layers: [ARTWORK.lightSplashDial],
+    layers: [ARTWORK.lightSplash],
   },
-  { fileName: 'splash-dark.png', pixelSize: 1024, dialScale: 1, layers: [ARTWORK.darkSplashDial] },
+  { fileName: 'splash-dark.png', pixelSize: 1024, dialScale: 1, layers: [ARTWORK.darkSplash] },
   {
     fileName: 'favicon.png',
     pixelSize: 96,
