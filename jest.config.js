@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@reduxjs/toolkit',
   'immer',
+  'nativewind',
   'react-redux',
   'standard-navigation',
 ];
@@ -22,6 +23,12 @@ function createProjectConfig(platform) {
       '<rootDir>/test/e2e/',
       '<rootDir>/test/screenshots/',
     ],
+    setupFiles: ['<rootDir>/test/setup.ts'],
+    // Metro loads this from source. The worklets plugin does not recognise its CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     modulePathIgnorePatterns: ['<rootDir>/dev/dist/'],
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,

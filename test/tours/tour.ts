@@ -1,0 +1,7 @@
+import type { Preview } from '../preview';
+
+/** Visits states of the app and calls `inspect` in each. Screenshots and axe share the tours. */
+export type Tour = (
+  preview: Preview,
+  inspect: (stateName: string) => Promise<void>,
+) => Promise<void>;
