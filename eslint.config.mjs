@@ -28,6 +28,20 @@ const UNSUPPORTED_INTL_MEMBERS = [
   'Segmenter',
 ];
 
+/** The components that NativeWind styles, and our own that forward `className` to one of them. */
+const CLASS_NAME_COMPONENTS = [
+  'View',
+  'Text',
+  'NativeText',
+  'TextInput',
+  'Pressable',
+  'ScrollView',
+  'PressableScale',
+  'Button',
+  'Card',
+  'StatCard',
+];
+
 export default defineConfig(
   { ignores: ['dev/dist', '**/.expo', 'ios', 'android', 'coverage', 'test-results'] },
   expoConfig,
@@ -77,6 +91,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: "Property[key.name='notation']", message: HERMES_INTL_MESSAGE },
+        {
+          selector: `JSXOpeningElement:not([name.name=/^(${CLASS_NAME_COMPONENTS.join('|')})$/]) > JSXAttribute[name.name='className']`,
+          message: 'NativeWind does not style this component on a phone. Use `style`.',
+        },
         { selector: "Literal[value='web']", message: 'Browser stand-ins belong in dev/.' },
       ],
     },

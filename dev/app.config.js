@@ -9,5 +9,5 @@ module.exports = {
   platforms: [...expo.platforms, 'web'],
   ios: { bundleIdentifier: expo.ios.bundleIdentifier },
   android: { package: expo.android.package },
-  web: { favicon: '../src/assets/favicon.png' },
+  web: { favicon: require.resolve('../src/assets/favicon.png') },
 };

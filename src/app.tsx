@@ -1,6 +1,7 @@
 import './theme/tailwind.css';
 
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ import { useAppDispatch, useAppSelector } from './store/hooks';
 import { selectStorageState } from './store/storage/storageSlice';
 import { loadAppData } from './store/storage/storageThunks';
 import { useAppFonts } from './theme/useAppFonts';
+import { useColors } from './theme/useColors';
 
 /** `onReady` is called once the first screen has mounted. */
 type AppProps = { store: AppStore; services: Services; onReady?(): void };
@@ -26,6 +28,12 @@ function AppContent({ onReady }: Pick<AppProps, 'onReady'>): ReactElement | null
   const dispatch = useAppDispatch();
   const storageStatus = useAppSelector((state) => selectStorageState(state).status);
   const areFontsReady = useAppFonts();
+  const { background } = useColors();
+
+  // The native root view shows behind screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
 
   useEffect(() => {
     void dispatch(loadAppData());

@@ -91,7 +91,7 @@ export function Dial({ size, fraction, finish, children }: DialProps): ReactElem
                 <Stop offset="1" stopColor={lightColor} />
               </SvgGradient>
             </Defs>
-            {hasTicks && <Ticks fraction={1} color={colors.border} />}
+            {hasTicks && <Ticks fraction={1} color={`${colors.muted}40`} />}
             {hasTicks && fraction > 0 && <Ticks fraction={fraction} color={deepColor} />}
             <Path
               d={FULL_ARC_PATH}

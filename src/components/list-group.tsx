@@ -102,15 +102,16 @@ type SwitchRowProps = {
 export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
-    <ControlRow icon={icon} label={label}>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        trackColor={{ true: colors.primary, false: colors.muted }}
-        thumbColor={colors.onPrimary}
-        hitSlop={12}
-      />
-    </ControlRow>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ControlRow icon={icon} label={label}>
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: colors.primary, false: colors.muted }}
+          thumbColor={colors.onPrimary}
+        />
+      </ControlRow>
+    </Pressable>
   );
 }

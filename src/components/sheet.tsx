@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,8 @@ export function Sheet({
   const [headerHeight, setHeaderHeight] = useState(1);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const sheetHeight = Math.ceil(headerHeight + contentHeight + footerHeight);
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
 
   function closeSheet(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -59,9 +61,11 @@ export function Sheet({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        snapPoints={[Math.ceil(headerHeight + contentHeight + footerHeight)]}
+        snapPoints={snapPoints}
         enableDynamicSizing={false}
         enablePanDownToClose={canSwipeToClose}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={insets.top + TOP_GAP}
         handleComponent={null}

@@ -50,7 +50,7 @@ function SortableRow({ label, index, itemCount, onMove, onEdit }: SortableRowPro
         className="flex-1 flex-row items-center gap-3 py-3 pr-4 active:opacity-60"
       >
         <Text className="flex-1">{label}</Text>
-        <Icon name="pencil-outline" size={18} />
+        <Icon name="create-outline" size={20} />
       </Pressable>
     </View>
   );

@@ -26,10 +26,10 @@ function renderToast({
 
   return (
     <View
-      className="min-h-11 max-w-[72%] flex-row items-center rounded-button border border-border bg-card px-2"
+      className="min-h-11 w-[70%] flex-row items-center rounded-button border border-border bg-card px-2"
       style={{ boxShadow: '0 4px 16px #00000033' }}
     >
-      <Text role="status" variant="detailStrong" className="min-w-36 shrink px-2 py-2">
+      <Text role="status" variant="detailStrong" className="flex-1 px-2 py-2">
         {text1}
       </Text>
       {onUndo && <Button variant="text" size="small" label="Undo" onPress={undoChange} />}

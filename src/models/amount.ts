@@ -27,8 +27,15 @@ export function isAmbiguousAmount(text: string): boolean {
   return /^[1-9]\d{0,2}[.,]\d{3}$/.test(text);
 }
 
+/** The decimal keypad types Arabic-Indic digits in some regions. Their low 4 bits are their value. */
+function toAsciiNumerals(text: string): string {
+  return text
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066B', '.');
+}
+
 export function parseAmount(input: string, format: AmountFormat): ParsedAmount {
-  const text = input.trim();
+  const text = toAsciiNumerals(input.trim());
   if (/^[-−]/.test(text)) return { error: 'Enter an amount of 0 or more.' };
 
   const decimalIndex = findDecimalIndex(text, format.decimalSeparator);

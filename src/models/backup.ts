@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type DateKey, getYearKey } from '../utils/dateKey';
+import { parseJson } from '../utils/parseJson';
 import { type AppData, dataSlicesSchema } from './appData';
 import { normalizeCategoryName } from './category';
 import { findHeader } from './csv/header';
@@ -76,14 +77,6 @@ export function serializeBackup(data: AppData, now: number): string {
 /** Recognises a backup without parsing it, so it also recognises a truncated one. */
 export function hasBackupSignature(text: string): boolean {
   return /^\s*\{/.test(text) && text.includes(`"${BACKUP_FORMAT}"`);
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function describeUnreadableFile(text: string): string {

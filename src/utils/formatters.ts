@@ -75,8 +75,12 @@ export function createFormatters(
     return getDateFormat(JSON.stringify(options)).format(timestamp);
   }
 
+  function formatDateKey(date: DateKey, options: Intl.DateTimeFormatOptions): string {
+    return formatUtc(toDayIndex(date) * DAY_MS, options);
+  }
+
   const formatDate: Formatters['formatDate'] = (date, style) =>
-    formatUtc(toDayIndex(date) * DAY_MS, {
+    formatDateKey(date, {
       ...DATE_STYLES[style],
       year: getYearKey(date) === currentYear ? undefined : 'numeric',
     });
@@ -85,14 +89,12 @@ export function createFormatters(
     formatDate,
     formatDateRange(startDate, endDate) {
       if (startDate === endDate) return formatDate(startDate, 'short');
-      const start =
-        getYearKey(startDate) === getYearKey(endDate)
-          ? formatUtc(toDayIndex(startDate) * DAY_MS, DATE_STYLES.short)
-          : formatDate(startDate, 'short');
-      return `${start} – ${formatDate(endDate, 'short')}`;
+      const isSameYear = getYearKey(startDate) === getYearKey(endDate);
+      const options = { ...DATE_STYLES.short, year: isSameYear ? undefined : 'numeric' } as const;
+      const end = isSameYear ? formatDate(endDate, 'short') : formatDateKey(endDate, options);
+      return `${formatDateKey(startDate, options)} – ${end}`;
     },
-    formatMonth: (month, style) =>
-      formatUtc(toDayIndex(`${month}-01`) * DAY_MS, MONTH_STYLES[style]),
+    formatMonth: (month, style) => formatDateKey(`${month}-01`, MONTH_STYLES[style]),
     formatWeekday: (weekday, style) =>
       formatUtc((FIRST_SUNDAY_DAY_INDEX + weekday) * DAY_MS, { weekday: style }),
     formatTime: (time) =>

@@ -25,7 +25,7 @@ export const LEGAL_DOCUMENTS: Record<'terms' | 'privacy', LegalDocument> = {
       'We collect nothing':
         'Unspent has no account, no server, no bank connection, no analytics, no advertising and no tracking. We never see your answers, amounts or notes.',
       'What stays on your phone':
-        'Your days, categories, checklist, waiting list, challenges and settings are stored on this phone and left out of its cloud backup. On Android, a direct phone-to-phone transfer can carry them over.',
+        'Your days, categories, checklist, waiting list, challenges and settings are stored on this phone and marked to be left out of its cloud backup. On Android, a direct phone-to-phone transfer can carry them over.',
       Purchases:
         'The app goes online only to ask the App Store or Google Play about prices and purchases. The store handles payment under its own privacy policy, and nothing from your record is sent to it.',
       'Reminders and widgets':

@@ -14,7 +14,10 @@ export function SaveErrorBanner(): ReactElement | null {
   const hasSaveError = useAppSelector((state) => selectStorageState(state).hasSaveError);
   if (!hasSaveError) return null;
   return (
-    <View className="bg-card p-2" style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+    <View
+      className="bg-card p-2"
+      style={{ marginTop: -insets.bottom, paddingBottom: Math.max(insets.bottom, 8) }}
+    >
       <Notice
         isWarning
         message="Your latest change isn’t saved yet. Is this phone’s storage full?"

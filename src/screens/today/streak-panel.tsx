@@ -15,26 +15,37 @@ import { Text } from '../../components/text';
 import { calculateMilestoneProgress, getNextMilestone } from '../../models/milestone';
 import {
   selectDayRecord,
+  selectGapStartDate,
   selectRecordCount,
   selectStreakSummary,
+  selectUnansweredYesterday,
 } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectDialFinish } from '../../store/settings/settingsSlice';
-import { describeAchievement, describeBestProgress } from './streakText';
+import type { RootState } from '../../store/types';
+import { describeAchievement, describeBestProgress, describeRepairableStreak } from './streakText';
 
 const PULSE_SCALE = 1.04;
+
+function selectProgressText(state: RootState): string {
+  if (selectRecordCount(state) === 0) return 'Day 0 – answer tonight.';
+  const summary = selectStreakSummary(state);
+  const repairText =
+    selectUnansweredYesterday(state) &&
+    describeRepairableStreak(summary, selectGapStartDate(state));
+  return repairText ?? describeBestProgress(summary);
+}
 
 type StreakPanelProps = { dialSize: number; onLongPress(): void };
 
 export function StreakPanel({ dialSize, onLongPress }: StreakPanelProps): ReactElement {
   const summary = useAppSelector(selectStreakSummary);
   const finish = useAppSelector(selectDialFinish);
-  const hasRecords = useAppSelector(selectRecordCount) > 0;
   const todayRecord = useAppSelector((state) => selectDayRecord(state, selectToday(state)));
   const { currentStreak, bestStreak } = summary;
   const achievement = todayRecord && describeAchievement(summary);
-  const progressText = hasRecords ? describeBestProgress(summary) : 'Day 0 – answer tonight.';
+  const progressText = useAppSelector(selectProgressText);
 
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

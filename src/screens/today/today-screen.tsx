@@ -23,10 +23,10 @@ import { StreakPanel } from './streak-panel';
 import { Suggestions } from './suggestions';
 import { UrgeLinks } from './urge-links';
 
-const MAX_DIAL_SIZE = 280;
+const MAX_DIAL_SIZE = 256;
 /** The header, the best-run bar, the question card and the tab bar. */
 const RESERVED_HEIGHT = 396;
-const BACKFILL_RESERVED_HEIGHT = 130;
+const BACKFILL_RESERVED_HEIGHT = 160;
 
 function AnswerCard({ date, onEdit }: { date: DateKey; onEdit(): void }): ReactElement {
   const record = useAppSelector((state) => selectDayRecord(state, date));

@@ -79,7 +79,7 @@ export class Repository {
       await this.storage.setItem(buildRecoveryKey(key), text);
     }
 
-    const wasLoaded = this.generation !== undefined;
+    const previousGeneration = this.generation;
     const dataKeys = parseDataKeys(await this.storage.getAllKeys());
     const generation = Math.max(this.generation ?? 0, ...dataKeys.map((key) => key.generation)) + 1;
     const entries = listEntries(generation, data);
@@ -91,14 +91,21 @@ export class Repository {
       [ENTITLEMENT_KEY, this.storedValues.get(ENTITLEMENT_KEY)],
     ]);
 
-    // A generation that failed to read is retained. A failed removal is repeated by the next call.
-    if (wasLoaded) await this.removeInactiveGenerations().catch(() => undefined);
+    // Only a generation that was read, and partial ones after it, are known to be superseded.
+    // The replacement has succeeded by now, so a failed removal costs only space.
+    const supersededKeys = dataKeys.filter(
+      (key) => key.generation >= (previousGeneration ?? Infinity),
+    );
+    await this.removeKeys(supersededKeys.map(({ key }) => key)).catch(() => undefined);
   }
 
   /** Removes every copy of earlier data: inactive generations and recovery values. */
   async removeInactiveData(): Promise<void> {
-    await this.removeInactiveGenerations();
-    await this.removeKeys((await this.storage.getAllKeys()).filter(isRecoveryKey));
+    const keys = await this.storage.getAllKeys();
+    const inactiveKeys = parseDataKeys(keys).filter(
+      ({ generation }) => generation !== this.generation,
+    );
+    await this.removeKeys([...inactiveKeys.map(({ key }) => key), ...keys.filter(isRecoveryKey)]);
   }
 
   private async writeGeneration(
@@ -124,12 +131,6 @@ export class Repository {
     await this.storage.setItem(ACTIVE_GENERATION_KEY, JSON.stringify(value));
     this.generation = generation;
     this.isGenerationActive = true;
-  }
-
-  private async removeInactiveGenerations(): Promise<void> {
-    const dataKeys = parseDataKeys(await this.storage.getAllKeys());
-    const inactiveKeys = dataKeys.filter(({ generation }) => generation !== this.generation);
-    await this.removeKeys(inactiveKeys.map(({ key }) => key));
   }
 
   private async removeKeys(keys: string[]): Promise<void> {

@@ -12,6 +12,7 @@ import { StatusGrid } from '../../day/status-grid';
 import { formatChallengePhase } from './challengeText';
 
 const COLUMN_COUNT = 11;
+const MAX_REGULAR_TILE_COUNT = 99;
 
 type TargetBarProps = { label: string; target: string; fraction: number };
 
@@ -62,7 +63,11 @@ export function ChallengeOverview({
           </Text>
         </View>
       </View>
-      <StatusGrid dates={dates} columnCount={COLUMN_COUNT} size="regular" />
+      {dates.length > MAX_REGULAR_TILE_COUNT ? (
+        <StatusGrid dates={dates} columnCount={2 * COLUMN_COUNT} size="small" />
+      ) : (
+        <StatusGrid dates={dates} columnCount={COLUMN_COUNT} size="regular" />
+      )}
       {elapsedDayCount > 0 && (
         <Text variant="detail" color="muted">
           {noSpendText} · {stateCounts.frozen} frozen · {stateCounts.spent} spent

@@ -34,7 +34,9 @@ export function describeTrend(
 ): string {
   const comparison = compareBuckets(buckets, MIN_TREND_DAY_COUNT);
   if (comparison.outcome === 'maximum') {
-    const scope = comparison.hasHigherExcludedBucket ? 'with a week or more answered' : 'here';
+    const scope = comparison.hasHigherExcludedBucket
+      ? 'with a week or more answered'
+      : 'in this range';
     return `${formatKey(comparison.bucket.key)} is your best ${unit} ${scope}.`;
   }
   return comparison.outcome === 'tie'

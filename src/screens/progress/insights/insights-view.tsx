@@ -89,7 +89,7 @@ export function InsightsView(): ReactElement {
         <EmptyState
           icon="stats-chart-outline"
           title="Nothing to chart yet"
-          message="Trends appear as you answer days. Savings grow as you note what you saved or let items go."
+          message="Trends come from answered days, and savings from what you note or let go."
         >
           <Button
             label="Go to Today"

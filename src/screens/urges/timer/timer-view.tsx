@@ -21,7 +21,7 @@ import { useOpenNewWaitItem } from '../waiting/useOpenNewWaitItem';
 import { TimerDial } from './timer-dial';
 import { TimerHints } from './timer-hints';
 
-const MAX_DIAL_SIZE = 308;
+const MAX_DIAL_SIZE = 284;
 const RESERVED_HEIGHT = 410;
 const DONE_TITLE = 'The ten minutes are up.';
 
@@ -97,12 +97,12 @@ export function TimerView({ onShowChecklist }: TimerViewProps): ReactElement {
   return (
     <>
       <ScrollContent>
+        {isActive && <TimerHints />}
         {status === 'done' ? (
           <DoneContent onShowChecklist={onShowChecklist} />
         ) : (
           <CountdownContent isActive={isActive} />
         )}
-        {isActive && <TimerHints />}
       </ScrollContent>
       <ActionBar>
         {status !== 'cancelled' && (
