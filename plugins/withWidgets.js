@@ -34,6 +34,7 @@ function createAndroidWidget(size, options) {
     name: WIDGET_NAMES.android[size],
     minHeight: '110dp',
     targetCellHeight: 2,
+    previewImage: `./src/assets/widgets/${size}.png`,
     resizeMode: 'horizontal|vertical',
     updatePeriodMillis: ANDROID_UPDATE_PERIOD_MS,
     ...options,

@@ -14,6 +14,7 @@ export const WIDGET_TEXT = {
   setupAction: 'Get started',
   runUnit: 'day run',
   best: 'Best',
+  unanswered: 'Unanswered',
   changeAnswer: 'Change answer',
   questions: {
     today: {

@@ -88,7 +88,7 @@ describe('timeline entries', () => {
 
     const view = host.render('accessoryInline', { timestamp: Date.parse('2027-01-22T00:00Z') });
 
-    expect(view.texts).toEqual(['13 day run · Not yet answered']);
+    expect(view.texts).toEqual(['13 day run · Unanswered']);
   });
 
   it('draws a past entry for the present date', async () => {
@@ -97,7 +97,7 @@ describe('timeline entries', () => {
 
     const view = host.render('accessoryInline', { timestamp: Date.parse('2027-01-21T20:00Z') });
 
-    expect(view.texts).toEqual(['0 day run · Not yet answered']);
+    expect(view.texts).toEqual(['0 day run · Unanswered']);
   });
 });
 

@@ -52,7 +52,6 @@ function Card({ theme, url, label, children }: CardProps): JSX.Element {
         height: 'match_parent',
         alignItems: 'center',
         justifyContent: 'center',
-        padding: PADDING_DP * theme.scale,
         borderRadius: RADII.card,
         backgroundColor: theme.colors.card,
       }}
@@ -65,7 +64,12 @@ function Card({ theme, url, label, children }: CardProps): JSX.Element {
 function Prompt({ theme, caption, dateLabel = '', message, children }: PromptProps): JSX.Element {
   return (
     <FlexWidget
-      style={{ width: 'match_parent', height: 'match_parent', justifyContent: 'space-between' }}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        justifyContent: 'space-between',
+        padding: PADDING_DP * theme.scale,
+      }}
     >
       <FlexWidget
         style={{ width: 'match_parent', flexDirection: 'row', justifyContent: 'space-between' }}
@@ -73,7 +77,12 @@ function Prompt({ theme, caption, dateLabel = '', message, children }: PromptPro
         <WidgetText theme={theme} text={caption} fontSize={11.5} color="accent" />
         <WidgetText theme={theme} text={dateLabel} fontSize={11.5} fontWeight="400" color="muted" />
       </FlexWidget>
-      <WidgetText theme={theme} text={message} fontSize={15} maxLines={3} />
+      <WidgetText
+        theme={theme}
+        text={message}
+        fontSize={theme.size === 'small' ? 15 : 20}
+        maxLines={3}
+      />
       {children}
     </FlexWidget>
   );
@@ -159,7 +168,7 @@ function SmallAnswer({ theme, snapshot, state }: AnswerProps): JSX.Element {
         theme={theme}
         state={state}
         text={`${label} · ${snapshot.questionDateLabel}`}
-        fontSize={11.5}
+        fontSize={12}
         color={color}
       />
     </FlexWidget>

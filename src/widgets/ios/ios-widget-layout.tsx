@@ -47,6 +47,7 @@ export function renderIosWidget(
   const { text, dial } = constants;
   const pendingAnswers = props.pendingAnswers ?? [];
   const family = environment.widgetFamily;
+  const isSmall = family === 'systemSmall';
   const isLockScreen = family === 'accessoryCircular' || family === 'accessoryInline';
   const isMonochrome =
     isLockScreen || (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
@@ -67,7 +68,6 @@ export function renderIosWidget(
   if (family === 'accessoryInline') return renderRoot(constants.todayUrl, renderInline());
   if (family === 'accessoryCircular') return renderRoot(constants.todayUrl, renderCircular());
 
-  const isSmall = family === 'systemSmall';
   const answeredState = snapshot.recentStates[snapshot.questionDate];
   if (answeredState) {
     return renderRoot(
@@ -173,8 +173,11 @@ export function renderIosWidget(
   }
 
   function renderInline(): JSX.Element {
-    const title = `${runLabel} · ${constants.stateStyles[snapshot.state].label}`;
-    return <Label title={title} systemImage={constants.stateSymbols[snapshot.state].circled} />;
+    const { state } = snapshot;
+    const label = state === 'unanswered' ? text.unanswered : constants.stateStyles[state].label;
+    return (
+      <Label title={`${runLabel} · ${label}`} systemImage={constants.stateSymbols[state].circled} />
+    );
   }
 
   function renderCircular(): JSX.Element {
@@ -284,9 +287,9 @@ export function renderIosWidget(
 
   function renderPrompt(caption: string, message: string, action: JSX.Element): JSX.Element {
     return (
-      <VStack alignment="leading" spacing={2} modifiers={[padding({ all: 13 })]}>
+      <VStack alignment="leading" spacing={3} modifiers={[padding({ all: 13 })]}>
         {renderText(caption, 12, 'medium', colors.accent)}
-        {renderText(message, 15, 'medium', colors.text, 3)}
+        {renderText(message, isSmall ? 16 : 21, 'medium', colors.text, 3)}
         <Spacer minLength={0} />
         {action}
       </VStack>
