@@ -20,6 +20,8 @@ export default {
   content: { relative: true, files: ['./src/**/*.tsx', './dev/*.tsx', './dev/panel/**/*.tsx'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module typings.
   presets: [require('nativewind/preset')],
+  // No `dark:` class is used. With the default, NativeWind's web runtime throws under the dev server.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',
@@ -40,7 +42,7 @@ export default {
     },
   },
   // Android resolves a bundled weight by family name only, so `font-medium` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: { fontWeight: false, preflight: false },
   plugins: [
     plugin(({ addBase }) =>
       addBase({

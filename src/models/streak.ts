@@ -1,29 +1,26 @@
 import { countDaysBetween, type DateKey, toDayIndex } from '../utils/dateKey';
 import type { DayRecord } from './dayRecord';
-import { compareByDate } from './recordsByYear';
 
 export type Streak = { startDate: DateKey; endDate: DateKey; dayCount: number };
 export type StreakSummary = { currentStreak: number; bestStreak: number; streaks: Streak[] };
 type DatedState = Pick<DayRecord, 'date' | 'state'>;
 
-/** Finds the streaks in `sortedRecords`, oldest first. Records after `today` do not count yet. */
-export function findStreaks(sortedRecords: readonly DatedState[], today: DateKey): Streak[] {
-  const streaks: Streak[] = [];
-  let streak: Streak | undefined;
-  let previousDayIndex = 0;
-  for (const { date, state } of sortedRecords) {
-    if (state === 'spent' || date > today) continue;
-    const dayIndex = toDayIndex(date);
-    if (streak && dayIndex === previousDayIndex + 1) {
-      streak.endDate = date;
-      streak.dayCount += 1;
-    } else {
-      streak = { startDate: date, endDate: date, dayCount: 1 };
-      streaks.push(streak);
-    }
-    previousDayIndex = dayIndex;
+/** Finds the streaks in `records` of any order, oldest first. Records after `today` do not count. */
+export function findStreaks(records: readonly DatedState[], today: DateKey): Streak[] {
+  const datesByDayIndex = new Map<number, DateKey>();
+  for (const { date, state } of records) {
+    if (state !== 'spent' && date <= today) datesByDayIndex.set(toDayIndex(date), date);
   }
-  return streaks;
+
+  const streaks: Streak[] = [];
+  datesByDayIndex.forEach((startDate, startIndex) => {
+    if (datesByDayIndex.has(startIndex - 1)) return;
+    let dayCount = 1;
+    while (datesByDayIndex.has(startIndex + dayCount)) dayCount += 1;
+    const endDate = datesByDayIndex.get(startIndex + dayCount - 1) ?? startDate;
+    streaks.push({ startDate, endDate, dayCount });
+  });
+  return streaks.sort((left, right) => (left.startDate < right.startDate ? -1 : 1));
 }
 
 /** Concatenates the streaks of consecutive periods, merging those that cross a boundary. */
@@ -63,7 +60,7 @@ export function summarizeStreaks(
 
 /** Calculates the streak summary of `records`, which may be in any order. */
 export function calculateStreaks(records: readonly DatedState[], today: DateKey): StreakSummary {
-  const streaks = findStreaks([...records].sort(compareByDate), today);
+  const streaks = findStreaks(records, today);
   const isTodayAnswered = records.some((record) => record.date === today);
   return summarizeStreaks(streaks, today, isTodayAnswered);
 }

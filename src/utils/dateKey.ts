@@ -27,9 +27,8 @@ export function toDateKey(date: Date): DateKey {
 
 /** Returns the days since 1970-01-01. It allocates no Date, so it suits loops over the history. */
 export function toDayIndex(date: DateKey): number {
-  const year = Number(date.slice(0, 4));
-  const monthIndex = Number(date.slice(5, 7)) - 1;
-  return Date.UTC(year, monthIndex, getDayOfMonth(date)) / DAY_MS;
+  // A date without a time parses as midnight UTC.
+  return Date.parse(date) / DAY_MS;
 }
 
 export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {

@@ -9,9 +9,9 @@ import tailwindConfig from '../../tailwind.config';
 const CLASS_NAMES = ['bg-raised', 'rounded-button', 'font-medium', 'text-body'];
 
 async function renderButton() {
-  const { theme, plugins, corePlugins } = tailwindConfig;
+  const { darkMode, theme, plugins, corePlugins } = tailwindConfig;
   await render(<Button variant="secondary" label="Yes" onPress={jest.fn()} />, {
-    config: { theme, plugins, corePlugins, safelist: CLASS_NAMES },
+    config: { darkMode, theme, plugins, corePlugins, safelist: CLASS_NAMES },
     layers: { base: true },
   });
 }
