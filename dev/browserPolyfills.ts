@@ -39,7 +39,8 @@ function suppressClickAfterDrag(): void {
 function installBackHandler(): void {
   BackHandler.addEventListener = (_eventName, handler) => {
     function handleKeyDown(event: KeyboardEvent): void {
-      if (event.key === 'Escape') handler({ type: 'hardwareBackPress', timeStamp: event.timeStamp });
+      if (event.key === 'Escape')
+        handler({ type: 'hardwareBackPress', timeStamp: event.timeStamp });
     }
     document.addEventListener('keydown', handleKeyDown);
     return { remove: () => document.removeEventListener('keydown', handleKeyDown) };

@@ -1,8 +1,7 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// The worst case is a 20 MB import of one-letter category names: each 2-byte entry is stored as a
-// 39-byte id, and each of 50,000 rows adds about 150 bytes of JSON, for a total of about 400 MB.
-// Two generations exist during an import. The limit reserves no disk space.
+// One import adds at most 50 MB of JSON, a backup holds at most 64 MB, and two generations exist
+// while either is written. The limit reserves no disk space.
 const DATABASE_LIMIT_MB = 1024;
 
 /**
