@@ -8,9 +8,7 @@ function combineUnsubscribes(...unsubscribes: Unsubscribe[]): Unsubscribe {
 }
 
 /** Extends `baseSystem` with foreground and link events that can be emitted on demand. */
-export function createFakeSystem(
-  baseSystem: Omit<SystemService, 'addUrlListener' | 'getInitialUrl'>,
-): FakeSystem {
+export function createFakeSystem(baseSystem: Omit<SystemService, 'addUrlListener'>): FakeSystem {
   const foregroundEmitter = createEmitter();
   const urlEmitter = createEmitter<string>();
   return {
@@ -21,7 +19,7 @@ export function createFakeSystem(
         foregroundEmitter.addListener(listener),
       ),
     addUrlListener: urlEmitter.addListener,
-    getInitialUrl: async () => null,
+
     emitForeground: foregroundEmitter.emit,
     emitUrl: urlEmitter.emit,
   };

@@ -19,7 +19,7 @@ function drawTicks(fraction: number, color: string): string {
 }
 
 function drawDial(colors: DialColors): string {
-  const arcEnd = getDialPoint(ARC_FRACTION);
+  const arcEnd = getDialPoint(ARC_FRACTION, DIAL_ARC_RADIUS);
   return `
     <linearGradient id="finish" x1="0" y1="0.9" x2="0.9" y2="0.2">
       <stop stop-color="${deepColor}" />

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../src/components/tabRole';
 import { advanceTime } from './renderApp';
 
 type Name = string | RegExp;
@@ -10,7 +11,7 @@ async function pressByRole(role: string, name: Name) {
 }
 
 export const pressButton = (name: Name) => pressByRole('button', name);
-export const pressTab = (name: Name) => pressByRole('tab', name);
+export const pressTab = (name: Name) => pressByRole(TAB_ROLE, name);
 export const pressRadio = (name: Name) => pressByRole('radio', name);
 export const pressCheckbox = (name: Name) => pressByRole('checkbox', name);
 

@@ -1,15 +1,21 @@
 import {
   createContext,
+  type Dispatch,
+  Fragment,
   type ReactElement,
   type ReactNode,
-  useCallback,
+  type SetStateAction,
   useContext,
+  useEffect,
+  useId,
   useState,
 } from 'react';
-import { AccessibilityInfo, Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from './button';
 import { Text } from './text';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 
 type ConfirmOptions = {
@@ -19,10 +25,11 @@ type ConfirmOptions = {
   cancelLabel?: string;
   isDestructive?: boolean;
 };
-type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
-type ConfirmRequest = ConfirmOptions & { onClose(isConfirmed: boolean): void };
+type ConfirmRequest = ConfirmOptions & { ownerId: string; onClose(isConfirmed: boolean): void };
 
-const ConfirmContext = createContext<RequestConfirmation | undefined>(undefined);
+const ConfirmContext = createContext<
+  Dispatch<SetStateAction<ConfirmRequest | undefined>> | undefined
+>(undefined);
 
 function ConfirmDialog({
   title,
@@ -33,6 +40,7 @@ function ConfirmDialog({
   onClose,
 }: ConfirmRequest): ReactElement {
   const cancelDialog = (): void => onClose(false);
+  useAnnouncement(title);
   useBackHandler(true, cancelDialog);
   return (
     <View
@@ -70,34 +78,47 @@ function ConfirmDialog({
   );
 }
 
+// On iOS a modal route can cover the root view, so the dialog is attached to the window.
+const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+
 /** Draws dialogs as an overlay, because iOS cannot dismiss a Modal and a modal route at once. */
 export function ConfirmDialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest>();
-
-  const requestConfirmation = useCallback<RequestConfirmation>((options) => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(options.title);
-    return new Promise((resolve) => {
-      function closeDialog(isConfirmed: boolean): void {
-        setRequest(undefined);
-        resolve(isConfirmed);
-      }
-      setRequest({ ...options, onClose: closeDialog });
-    });
-  }, []);
-
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={setRequest}>
       <View aria-hidden={request !== undefined} collapsable={false} className="flex-1">
         {children}
       </View>
-      {request && <ConfirmDialog {...request} />}
+      {request && (
+        <Overlay>
+          <ConfirmDialog {...request} />
+        </Overlay>
+      )}
     </ConfirmContext>
   );
 }
 
-export function useConfirmDialog(): RequestConfirmation {
-  const requestConfirmation = useContext(ConfirmContext);
-  if (!requestConfirmation) throw new Error('useConfirmDialog requires a ConfirmDialogProvider');
-  return requestConfirmation;
+/** The dialog closes unanswered if the component that requested it unmounts. */
+export function useConfirmDialog(): (options: ConfirmOptions) => Promise<boolean> {
+  const setRequest = useContext(ConfirmContext);
+  if (!setRequest) throw new Error('useConfirmDialog requires a ConfirmDialogProvider');
+  const ownerId = useId();
+
+  useEffect(
+    () => () => setRequest((request) => (request?.ownerId === ownerId ? undefined : request)),
+    [ownerId, setRequest],
+  );
+
+  return (options) =>
+    new Promise((resolve) => {
+      Keyboard.dismiss();
+      setRequest({
+        ...options,
+        ownerId,
+        onClose(isConfirmed) {
+          setRequest(undefined);
+          resolve(isConfirmed);
+        },
+      });
+    });
 }

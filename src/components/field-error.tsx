@@ -1,13 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Text } from './text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="detail" color="danger" className="px-1">

@@ -1,28 +1,33 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { DAY_STATE_STYLES } from '../theme/dayStateStyles';
 import { useColors } from '../theme/useColors';
 import { Icon, type IconName } from './icon';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeProps = {
   message: string;
   icon?: IconName;
-  /** A warning is amber and is announced when it appears. */
+  /** A warning is amber. */
   isWarning?: boolean;
+  isAnnounced?: boolean;
   action?: { label: string; onPress(): void };
 };
 
-export function Notice({ message, icon, isWarning = false, action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  icon,
+  isWarning = false,
+  isAnnounced = isWarning,
+  action,
+}: NoticeProps): ReactElement {
   const colors = useColors();
   const { color, fill } = DAY_STATE_STYLES[isWarning ? 'spent' : 'kept'];
   const defaultIcon = isWarning ? 'alert-circle-outline' : 'information-circle-outline';
-
-  useEffect(() => {
-    if (isWarning) AccessibilityInfo.announceForAccessibility(message);
-  }, [isWarning, message]);
+  useAnnouncement(isAnnounced ? message : undefined);
 
   return (
     <View

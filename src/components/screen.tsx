@@ -16,10 +16,10 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
         <Text
           role="heading"
           variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          numberOfLines={2}
+
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          className="shrink"
+          className="shrink text-center"
         >
           {title}
         </Text>

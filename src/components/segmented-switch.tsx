@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { TAB_ROLE } from './tabRole';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 type SegmentedSwitchProps<TValue extends string> = {
@@ -22,7 +23,7 @@ export function SegmentedSwitch<TValue extends string>({
         return (
           <Pressable
             key={option}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option)}
             className="min-h-11 flex-1 p-[3px] active:opacity-70"

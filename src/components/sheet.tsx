@@ -1,7 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { Pressable, TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -38,6 +41,17 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const sheetHeight = Math.ceil(headerHeight + contentHeight + footerHeight);
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
+
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+
+  /** The keyboard shrinks the scroll view, which does not follow the focused field by itself. */
+  function revealFocusedInput(): void {
+    if (!contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y, animated: false }),
+    );
+  }
 
   function closeSheet(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -89,8 +103,14 @@ export function Sheet({
             <IconButton icon="close" label="Close" color="muted" onPress={closeSheet} />
           </View>
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={revealFocusedInput}
+        >
+          {' '}
           <View
+            ref={contentRef}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
             className="gap-3 px-4"
           >

@@ -76,7 +76,7 @@ export function SortableList<TItem extends { id: string }>({
   footer,
 }: SortableListProps<TItem>): ReactElement {
   // Restricted to vertical movement, so that a horizontal swipe reaches the row or goes back.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-10, 10]));
 
   function renderItem({ item, index }: { item: TItem; index: number }): ReactElement {
     const row = (

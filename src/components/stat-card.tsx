@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Card } from './card';
-import { Text } from './text';
+import { COMPACT_FONT_SCALE, Text } from './text';
 
-const MAX_DISPLAY_VALUE_LENGTH = 7;
+/** A long amount takes a smaller size, so that it stays on one line in a half-width card. */
+function getValueVariant({ length }: string): 'display' | 'title' | 'detailStrong' {
+  if (length <= 7) return 'display';
+  return length <= 10 ? 'title' : 'detailStrong';
+}
 
 type StatCardProps = { value: string; label: string; detail: string; className?: string };
 
@@ -11,9 +15,8 @@ export function StatCard({ value, label, detail, className }: StatCardProps): Re
   return (
     <Card accessible className={className}>
       <Text
-        variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        variant={getValueVariant(value)}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="leading-[34px]"
       >
         {value}

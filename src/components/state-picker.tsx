@@ -46,7 +46,7 @@ export function StatePicker({
             onPress={() => onChange(state)}
             className={clsx(
               'items-center justify-center gap-1 border-2 active:opacity-60',
-              hasLabels ? 'flex-1 rounded-button py-2' : 'h-11 w-11 rounded-field',
+              hasLabels ? 'min-w-[21%] grow rounded-button py-2' : 'h-11 w-11 rounded-field',
               isDisabled && 'opacity-40',
             )}
             style={{
@@ -60,7 +60,7 @@ export function StatePicker({
                 variant="captionStrong"
                 color={isSelected ? style.color : 'text'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {style.label}

@@ -33,11 +33,11 @@ describe('applyDayChange', () => {
 });
 
 describe('createPurchaseChange', () => {
-  it('adds price to the existing amount', () => {
-    expect(createPurchaseChange(DATE, RECORD, 0.2)).toEqual({
-      date: DATE,
-      state: 'spent',
-      amount: 0.3,
-    });
+  it('adds price to the amount of a spent day', () => {
+    expect(createPurchaseChange(DATE, { ...RECORD, state: 'spent' }, 0.2).amount).toBe(0.3);
+  });
+
+  it('does not count an essentials amount as spent', () => {
+    expect(createPurchaseChange(DATE, RECORD, 0.2).amount).toBe(0.2);
   });
 });

@@ -54,18 +54,16 @@ export function applyDayChange(
   };
 }
 
-/** Marks `date` as spent and adds `price` to the amount that the day already has. */
+/** Marks `date` as spent for `price`, added to earlier spending but not to an essentials amount. */
 export function createPurchaseChange(
   date: DateKey,
   existingRecord: DayRecord | undefined,
   price: number | undefined,
 ): DayChange {
-  if (price === undefined) return { date, state: 'spent' };
-  return {
-    date,
-    state: 'spent',
-    amount: Math.min(MAX_AMOUNT, sumAmounts([existingRecord?.amount, price])),
-  };
+  const earlierAmount = existingRecord?.state === 'essentials' ? undefined : existingRecord?.amount;
+  const amount =
+    price === undefined ? earlierAmount : Math.min(MAX_AMOUNT, sumAmounts([earlierAmount, price]));
+  return { date, state: 'spent', amount };
 }
 
 export function countStates(records: readonly Pick<DayRecord, 'state'>[]): StateCounts {

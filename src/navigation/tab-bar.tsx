@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '../components/icon';
+import { TAB_ROLE } from '../components/tabRole';
 import { COMPACT_FONT_SCALE, Text } from '../components/text';
 import type { TabParamList } from './routes';
 
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={route.name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name, route.params)}

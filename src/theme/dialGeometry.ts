@@ -19,7 +19,7 @@ export type Point = { x: number; y: number };
 type Tick = { fraction: number; isMajor: boolean; path: string };
 
 /** Returns the point at `fraction` (0 to 1) of the sweep, `radius` units from the centre. */
-export function getDialPoint(fraction: number, radius: number = DIAL_ARC_RADIUS): Point {
+export function getDialPoint(fraction: number, radius: number): Point {
   'worklet';
   const radians = ((DIAL_START_DEGREES + fraction * DIAL_SWEEP_DEGREES) * Math.PI) / 180;
   return {
@@ -34,8 +34,8 @@ function formatPoint({ x, y }: Point): string {
 
 export function buildArcPath(fraction: number): string {
   const largeArcFlag = fraction * DIAL_SWEEP_DEGREES > 180 ? 1 : 0;
-  const start = formatPoint(getDialPoint(0));
-  const end = formatPoint(getDialPoint(fraction));
+  const start = formatPoint(getDialPoint(0, DIAL_ARC_RADIUS));
+  const end = formatPoint(getDialPoint(fraction, DIAL_ARC_RADIUS));
   return `M ${start} A ${DIAL_ARC_RADIUS} ${DIAL_ARC_RADIUS} 0 ${largeArcFlag} 1 ${end}`;
 }
 

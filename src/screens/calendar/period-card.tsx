@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '../../components/icon-button';
 import { COMPACT_FONT_SCALE, Text } from '../../components/text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 
 const SWIPE_SLOP = 16;
 const MIN_SWIPE_DISTANCE = 40;
@@ -24,6 +25,7 @@ export function PeriodCard({
   onStep,
   children,
 }: PeriodCardProps): ReactElement {
+  useAnnouncement(title);
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
@@ -40,7 +42,7 @@ export function PeriodCard({
           <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
           <Text
             role="heading"
-            aria-live="polite"
+
             variant="title"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >

@@ -84,6 +84,15 @@ describe('scheduleDaily', () => {
     expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(50);
   });
 
+  it('retains an overdue reminder on Android only', async () => {
+    await createDeviceNotifications(clock).scheduleDaily('21:00', []);
+    const laterClock = { ...clock, getNow: () => Date.parse('2027-03-13T21:03-05:00') };
+
+    await createDeviceNotifications(laterClock).scheduleDaily('21:00', []);
+
+    expect(pending.has('reminder-2027-03-13')).toBe(Platform.OS === 'android');
+  });
+
   it('requests 21:00 in the new zone after a time zone change', async () => {
     const service = createDeviceNotifications(clock);
     await service.scheduleDaily('21:00', []);
@@ -113,6 +122,12 @@ describe('cancelDaily', () => {
 });
 
 describe('requestPermission', () => {
+  it('maps a denial that can be asked again to undetermined', async () => {
+    library.requestPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+
+    expect(await createDeviceNotifications(clock).requestPermission()).toBe('undetermined');
+  });
+
   it('creates the Android channels before the prompt', async () => {
     let channelCountAtPrompt;
     library.requestPermissionsAsync.mockImplementation(() => {

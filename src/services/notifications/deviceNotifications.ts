@@ -1,7 +1,9 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { dateKeySchema } from '../../models/fieldSchemas';
 import { getReminderId, isReminderId, planReminders, type Reminder } from '../../models/reminder';
+import { type DateKey, shiftDate } from '../../utils/dateKey';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { toLocalDateTime } from '../../utils/zonedTime';
 import type { ClockService } from '../clock/clockService';
@@ -18,7 +20,8 @@ import type {
 
 function toPermissionStatus(permission: Notifications.PermissionResponse): PermissionStatus {
   if (permission.granted) return 'granted';
-  return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android 13 reports the status as denied before the first prompt.
+  return permission.canAskAgain ? 'undetermined' : 'denied';
 }
 
 function toResponse(response: Notifications.NotificationResponse): NotificationResponse {
@@ -29,6 +32,14 @@ function toResponse(response: Notifications.NotificationResponse): NotificationR
     date: dateKeySchema.safeParse(content.data?.date).data,
     answer: action === 'kept' || action === 'spent' ? action : undefined,
   };
+}
+
+/** An inexact Android alarm fires late, so an unanswered date's reminder outlives its time. */
+function listOverdueIds(today: DateKey, answeredDates: readonly DateKey[]): string[] {
+  if (Platform.OS !== 'android') return [];
+  return [shiftDate(today, -1), today]
+    .filter((date) => !answeredDates.includes(date))
+    .map(getReminderId);
 }
 
 async function listScheduledIds(): Promise<string[]> {
@@ -56,13 +67,17 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     isRegistered = true;
   }
 
-  async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  async function replaceReminders(
+    reminders: Reminder[],
+    retainedIds: string[] = [],
+  ): Promise<void> {
     await registerOnce();
     const timeZone = clock.getTimeZone();
     const pendingIds = (await listScheduledIds()).filter(isReminderId);
     for (const id of pendingIds) {
       const isPlanned = reminders.some((reminder) => reminder.id === id);
-      if (!isPlanned) await Notifications.cancelScheduledNotificationAsync(id);
+      if (!isPlanned && !retainedIds.includes(id))
+        await Notifications.cancelScheduledNotificationAsync(id);
     }
     for (const reminder of reminders) {
       const triggerKey = `${reminder.fireAt.time} ${timeZone}`;
@@ -83,7 +98,10 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     scheduleDaily: (time, answeredDates) =>
       enqueue(async () => {
         const now = toLocalDateTime(clock.getNow(), clock.getTimeZone());
-        await replaceReminders(planReminders(time, answeredDates, now));
+        await replaceReminders(
+          planReminders(time, answeredDates, now),
+          listOverdueIds(now.date, answeredDates),
+        );
         for (const date of answeredDates) {
           await Notifications.dismissNotificationAsync(getReminderId(date));
         }

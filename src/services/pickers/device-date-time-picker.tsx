@@ -16,17 +16,26 @@ function fromUtcDate(mode: DateTimePickerProps['mode'], date: Date): string {
 
 export function DeviceDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { mode, label, value, formattedValue, minimumDate, maximumDate, onChange } = props;
+
+  // Android's dialog reads the bounds in the phone's zone, so it can offer one day beyond them.
+  function handleValueChange(_event: unknown, date: Date): void {
+    const pickedValue = fromUtcDate(mode, date);
+    if (minimumDate && pickedValue < minimumDate) onChange(minimumDate);
+    else if (maximumDate && pickedValue > maximumDate) onChange(maximumDate);
+    else onChange(pickedValue);
+  }
+
   const options = {
     mode,
     timeZoneName: 'UTC',
     value: toUtcDate(mode, value),
     minimumDate: minimumDate ? toUtcDate('date', minimumDate) : undefined,
     maximumDate: maximumDate ? toUtcDate('date', maximumDate) : undefined,
-    onValueChange: (_event: unknown, date: Date) => onChange(fromUtcDate(mode, date)),
+    onValueChange: handleValueChange,
   };
 
   if (Platform.OS === 'ios')
-    return <NativePicker {...options} display="compact" aria-label={label} />;
+    return <NativePicker {...options} display="compact" accessibilityLabel={label} />;
   return (
     <Button
       variant="outline"

@@ -34,9 +34,14 @@ export const deviceSystem: SystemService = {
     });
     return () => subscription.remove();
   },
-  getInitialUrl: Linking.getInitialURL,
   addUrlListener(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    function deliverUrl(url: string): void {
+      Linking.clearInitialURL();
+      listener(url);
+    }
+    const initialUrl = Linking.getLinkingURL();
+    if (initialUrl) deliverUrl(initialUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => deliverUrl(url));
     return () => subscription.remove();
   },
   async openUrl(url) {

@@ -9,7 +9,7 @@ export interface SystemService {
   generateId(): string;
   playHaptic(type: HapticType): void;
   addForegroundListener(listener: () => void): Unsubscribe;
-  getInitialUrl(): Promise<string | null>;
+  /** Also delivers, once, a link that arrived before there was a listener. */
   addUrlListener(listener: (url: string) => void): Unsubscribe;
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;

@@ -28,6 +28,9 @@ export const selectRecordCount = createSelector([selectRecordsByYear], countReco
 export const selectDayRecord = (state: RootState, date: DateKey): DayRecord | undefined =>
   findRecord(state.recordsByYear, date);
 
+export const selectTodayRecord = (state: RootState): DayRecord | undefined =>
+  selectDayRecord(state, selectToday(state));
+
 export const selectDayRuleContext = createSelector(
   [selectRecordsByYear, selectToday, selectIsPro],
   (recordsByYear, today, isPro): DayRuleContext => ({ recordsByYear, today, isPro }),

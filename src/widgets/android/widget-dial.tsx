@@ -7,6 +7,7 @@ import { DIAL_FINISH_STYLES } from '../../theme/dialFinishes';
 import {
   buildArcPath,
   buildTickPath,
+  DIAL_ARC_RADIUS,
   DIAL_ARC_WIDTH,
   DIAL_CENTER,
   DIAL_VIEW_BOX_SIZE,
@@ -25,7 +26,7 @@ function buildStroke(path: string, color: string, width: number): string {
 function buildProgress({ theme, snapshot }: WidgetDialProps): string {
   const { deepColor } = DIAL_FINISH_STYLES[snapshot.dialFinish];
   const progress = calculateMilestoneProgress(snapshot.run);
-  const endPoint = getDialPoint(progress);
+  const endPoint = getDialPoint(progress, DIAL_ARC_RADIUS);
   const ticks =
     buildStroke(buildTickPath(progress, false), deepColor, 1.5) +
     buildStroke(buildTickPath(progress, true), deepColor, 2);

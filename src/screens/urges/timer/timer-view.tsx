@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ActionBar } from '../../../components/action-bar';
 import { Button } from '../../../components/button';
 import { EmptyState, Headline } from '../../../components/empty-state';
 import { ListGroup, ListRow } from '../../../components/list-group';
 import { ScrollContent } from '../../../components/screen';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useDialSize } from '../../../components/useDialSize';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/settings/settingsSlice';
@@ -36,9 +37,7 @@ type TimerViewProps = { onShowChecklist(): void };
 
 function DoneContent({ onShowChecklist }: TimerViewProps): ReactElement {
   const openNewWaitItem = useOpenNewWaitItem();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(DONE_TITLE);
-  }, []);
+  useAnnouncement(DONE_TITLE);
   return (
     <EmptyState
       icon="checkmark"

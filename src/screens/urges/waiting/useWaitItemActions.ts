@@ -2,8 +2,9 @@ import { useConfirmDialog } from '../../../components/confirm-dialog';
 import { showToast } from '../../../components/toast';
 import type { WaitDecision, WaitItem } from '../../../models/waitItem';
 import { useServices } from '../../../services/servicesContext';
+import { selectTodayRecord } from '../../../store/days/daySelectors';
 import { recordPurchaseToday } from '../../../store/days/dayThunks';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   decideWaitItem,
   waitItemDeleted,
@@ -25,12 +26,16 @@ type WaitItemActions = {
 export function useWaitItemActions(): WaitItemActions {
   const dispatch = useAppDispatch();
   const { system } = useServices();
+  const isEssentialsDay = useAppSelector(selectTodayRecord)?.state === 'essentials';
   const requestConfirmation = useConfirmDialog();
 
   function confirmSpentDay(item: WaitItem): Promise<boolean> {
+    const effect = isEssentialsDay
+      ? 'Recording it replaces today’s essentials answer, with its amount and categories.'
+      : 'Your day only changes if you say so.';
     return requestConfirmation({
       title: 'Record today as spent?',
-      message: `“${item.name}” is marked as bought. Your day only changes if you say so.`,
+      message: `“${item.name}” will be marked as bought. ${effect}`,
       confirmLabel: 'Record as spent',
       cancelLabel: 'Leave today as it is',
     });
@@ -38,14 +43,17 @@ export function useWaitItemActions(): WaitItemActions {
 
   return {
     async decideItem(item, decision) {
+      const shouldRecordDay = decision === 'bought' && (await confirmSpentDay(item));
       system.playHaptic(decision === 'letGo' ? 'success' : 'light');
       dispatch(decideWaitItem(item, decision));
-      const shouldRecordDay = decision === 'bought' && (await confirmSpentDay(item));
       const dayResult = shouldRecordDay ? dispatch(recordPurchaseToday(item.price)) : undefined;
-      showToast(DECISION_MESSAGES[decision], () => {
-        dispatch(waitItemSaved(item));
-        if (dayResult?.ok) dayResult.undo();
-      });
+      showToast(
+        shouldRecordDay ? 'Bought, and today saved as spent' : DECISION_MESSAGES[decision],
+        () => {
+          dispatch(waitItemSaved(item));
+          if (dayResult?.ok) dayResult.undo();
+        },
+      );
     },
     async deleteItem(item) {
       const isConfirmed = await requestConfirmation({
