@@ -3,7 +3,6 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium';
 
 const PREVIEW_ADDRESS = '127.0.0.1:4173';
-const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 
@@ -31,7 +30,7 @@ export default defineConfig({
   },
   projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
   webServer: {
-    command: `serve ${PREVIEW_DIRECTORY} --listen tcp://${PREVIEW_ADDRESS} --no-clipboard --no-compression`,
+    command: `serve dev/dist --listen tcp://${PREVIEW_ADDRESS} --no-clipboard --no-compression`,
     url: `http://${PREVIEW_ADDRESS}`,
     env: { NO_UPDATE_CHECK: '1' },
   },

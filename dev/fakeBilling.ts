@@ -8,6 +8,7 @@ import {
   type BillingService,
   withBillingTimeout,
 } from '../src/services/billing/billingService';
+import { createEmitter } from './emitter';
 
 export const FAKE_BILLING_STATES = ['none', 'trial', 'subscribed', 'lifetime'] as const;
 export type FakeBillingState = (typeof FAKE_BILLING_STATES)[number];
@@ -52,7 +53,7 @@ function createEntitlement(state: FakeBillingState, planId: PlanId, now: number)
 }
 
 export function createFakeBilling(clock: { getNow(): number }): FakeBilling {
-  const listeners = new Set<() => void>();
+  const updateEmitter = createEmitter();
   let state: FakeBillingState = 'none';
   let entitlement: StoreEntitlement = { lifetimeStatus: 'absent' };
   let purchasedPlanId: PlanId = 'yearly';
@@ -109,18 +110,13 @@ export function createFakeBilling(clock: { getNow(): number }): FakeBilling {
       await simulateQuery('getEntitlement');
       return entitlement;
     },
-    addUpdateListener(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    addUpdateListener: updateEmitter.addListener,
     openSubscriptionManagement: () => simulateQuery('openSubscriptionManagement'),
 
     getState: () => state,
     setState(nextState) {
       updateState(nextState);
-      listeners.forEach((listener) => listener());
+      updateEmitter.emit();
     },
     getFailureMode: () => failureMode,
     setFailureMode(nextFailureMode) {

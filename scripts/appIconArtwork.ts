@@ -1,6 +1,12 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../src/theme/colors';
 import { DIAL_FINISH_STYLES } from '../src/theme/dialFinishes';
-import { buildArcPath, buildTickPath, DIAL_CENTER, getDialPoint } from '../src/theme/dialGeometry';
+import {
+  buildArcPath,
+  buildTickPath,
+  DIAL_ARC_RADIUS,
+  DIAL_CENTER,
+  getDialPoint,
+} from '../src/theme/dialGeometry';
 
 const ARC_FRACTION = 0.8;
 // Wider than the arc in the app, so that it is legible in a 29 pt icon.

@@ -5,17 +5,14 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { findChromium } from './findChromium';
+import { routePreview } from './routePreview';
 
-const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? path.resolve(__dirname, '../dev/dist');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../src/assets/widgets');
 
 async function renderWidgetPreviews(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ deviceScaleFactor: 2, locale: 'en-US', timezoneId: 'UTC' });
-  await page.route('**', (route) => {
-    const { pathname } = new URL(route.request().url());
-    return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, decodeURIComponent(pathname)) });
-  });
+  await routePreview(page);
   await page.clock.setSystemTime('2027-01-21T20:00:00Z');
   await page.goto('http://localhost/index.html?scenario=free');
   await page.getByRole('tab', { name: 'Widgets' }).click();

@@ -47,9 +47,9 @@ function AppContent({ onReady }: Pick<AppProps, 'onReady'>): ReactElement | null
   if (!areFontsReady || storageStatus === 'loading') return null;
   return (
     <ConfirmDialogProvider>
+      <SaveErrorBanner />
       <RootNavigator onReady={onReady} />
       <ToastHost />
-      <SaveErrorBanner />
     </ConfirmDialogProvider>
   );
 }

@@ -39,7 +39,7 @@ function createOptionalArbitrary<TValue>(
 }
 
 /** Trimmed, non-empty text of at most `maxLength` code units, as the forms store it. */
-export function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
+function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
   const unit = fc.oneof(
     { arbitrary: fc.constantFrom(...SPECIAL_FRAGMENTS), weight: 3 },
     fc.string({ maxLength: 4 }),
@@ -55,10 +55,10 @@ const idArbitrary = fc.noShrink(fc.noBias(fc.uuid({ version: 4 })));
 const timestampArbitrary = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2030, 0) });
 const optionalNoteArbitrary = createOptionalArbitrary(createTextArbitrary(MAX_NOTE_LENGTH));
 
-export const dateKeyArbitrary = fc.nat(3652).map((dayCount) => shiftDate('2020-01-01', dayCount));
+const dateKeyArbitrary = fc.nat(3652).map((dayCount) => shiftDate('2020-01-01', dayCount));
 
 /** Amounts with up to three decimals. Those below 1000 can resemble grouped thousands. */
-export const amountArbitrary = fc
+const amountArbitrary = fc
   .oneof(fc.nat(999_999), fc.integer({ min: 0, max: MAX_AMOUNT * 1000 }))
   .map((thousandths) => thousandths / 1000);
 const optionalAmountArbitrary = createOptionalArbitrary(amountArbitrary);
@@ -130,7 +130,7 @@ const settingsArbitrary = createObjectArbitrary({
   backupPromptRecordCount: fc.nat(4000),
 });
 
-export function createDayRecordArbitrary(
+function createDayRecordArbitrary(
   categories: readonly EssentialCategory[],
 ): fc.Arbitrary<DayRecord> {
   const changeArbitrary = fc.record({

@@ -32,7 +32,7 @@ export async function openCalendarDay(dayAndMonth: string) {
 }
 
 export async function pressSwitch(name: Name) {
-  const element = screen.getByRole('switch', { name });
+  const element = screen.getByLabelText(name);
   fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
   await advanceTime(0);
 }

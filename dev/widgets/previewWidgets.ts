@@ -3,6 +3,7 @@ import type { ClockService } from '../../src/services/clock/clockService';
 import { createIosWidgetBridge } from '../../src/widgets/ios/iosWidgetBridge';
 import type { IosWidgetProps } from '../../src/widgets/ios/iosWidgetProps';
 import type { WidgetBridge } from '../../src/widgets/widgetBridge';
+import { createEmitter } from '../emitter';
 
 type PreviewState = { iosProps: Partial<IosWidgetProps>; androidSnapshot?: WidgetSnapshot };
 
@@ -16,12 +17,12 @@ export type PreviewWidgets = WidgetBridge & {
 
 /** The real iOS bridge over a timeline in memory. The Android previews draw what it publishes. */
 export function createPreviewWidgets(clock: ClockService): PreviewWidgets {
-  const listeners = new Set<() => void>();
+  const changeEmitter = createEmitter();
   let state: PreviewState = { iosProps: {} };
 
   function setState(nextState: PreviewState): void {
     state = nextState;
-    listeners.forEach((listener) => listener());
+    changeEmitter.emit();
   }
 
   return {
@@ -31,10 +32,7 @@ export function createPreviewWidgets(clock: ClockService): PreviewWidgets {
     }),
     clock,
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changeEmitter.addListener,
     mergeIosProps: (props) => setState({ ...state, iosProps: { ...state.iosProps, ...props } }),
   };
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,10 +13,18 @@ type ChipProps = {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   tone?: 'kept' | 'essentials';
+  isStretched?: boolean;
   onPress(): void;
 };
 
-export function Chip({ label, role, isSelected, tone = 'kept', onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role,
+  isSelected,
+  tone = 'kept',
+  isStretched,
+  onPress,
+}: ChipProps): ReactElement {
   const colors = useColors();
   const { color, fill } = DAY_STATE_STYLES[tone];
   return (
@@ -24,10 +33,13 @@ export function Chip({ label, role, isSelected, tone = 'kept', onPress }: ChipPr
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full justify-center py-1"
+      className={clsx('min-h-11 max-w-full justify-center py-1', isStretched && 'grow')}
     >
       <View
-        className="min-w-11 flex-row items-center justify-center gap-1 rounded-card px-3 py-2"
+        className={clsx(
+          'min-w-11 flex-row items-center justify-center gap-1 rounded-card py-2',
+          isStretched ? 'px-1.5' : 'px-3',
+        )}
         style={{ backgroundColor: colors[isSelected ? fill : 'raised'] }}
       >
         {isSelected && role === 'checkbox' && <Icon name="checkmark" size={16} color={color} />}
@@ -43,6 +55,8 @@ type ChipGroupProps<TValue extends string> = {
   name: string;
   labels: Record<TValue, string>;
   value: TValue | undefined;
+  /** Shares the row's width among the chips. */
+  isStretched?: boolean;
   onChange(value: NoInfer<TValue>): void;
 };
 
@@ -51,6 +65,7 @@ export function ChipGroup<TValue extends string>({
   name,
   labels,
   value,
+  isStretched,
   onChange,
 }: ChipGroupProps<TValue>): ReactElement {
   return (
@@ -61,6 +76,7 @@ export function ChipGroup<TValue extends string>({
           role="radio"
           label={labels[option]}
           isSelected={option === value}
+          isStretched={isStretched}
           onPress={() => onChange(option)}
         />
       ))}

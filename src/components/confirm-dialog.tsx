@@ -10,10 +10,11 @@ import {
   useId,
   useState,
 } from 'react';
-import { Keyboard, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from './button';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
@@ -43,22 +44,10 @@ function ConfirmDialog({
   useAnnouncement(title);
   useBackHandler(true, cancelDialog);
   return (
-    <View
-      role="alertdialog"
-      aria-label={title}
-      aria-modal
-      onAccessibilityEscape={cancelDialog}
-      className="absolute inset-0 items-center justify-center px-6 py-16"
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={cancelDialog}
-        className="absolute inset-0 bg-scrim"
-      />
+    <ModalLayer role="alertdialog" title={title} onDismiss={cancelDialog}>
       <ScrollView
         bounces={false}
-        className="w-full max-w-sm grow-0 rounded-sheet bg-card"
+        className="max-h-[85%] w-[88%] max-w-sm grow-0 self-center rounded-sheet bg-card"
         contentContainerClassName="gap-2 p-5"
       >
         <Text role="heading" variant="title">
@@ -74,7 +63,7 @@ function ConfirmDialog({
         />
         <Button variant="secondary" label={cancelLabel} onPress={cancelDialog} />
       </ScrollView>
-    </View>
+    </ModalLayer>
   );
 }
 

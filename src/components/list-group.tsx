@@ -105,7 +105,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
       <ControlRow icon={icon} label={label}>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.muted }}

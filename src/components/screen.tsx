@@ -29,15 +29,15 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
   );
 }
 
-/** `hasTabBar` omits the bottom inset, which the tab bar applies instead. */
-type ScreenProps = { hasTabBar?: boolean; children: ReactNode };
+/** Without `hasBottomInset`, the tab bar or the scrolling content applies that inset instead. */
+type ScreenProps = { hasBottomInset?: boolean; children: ReactNode };
 
-export function Screen({ hasTabBar = false, children }: ScreenProps): ReactElement {
+export function Screen({ hasBottomInset = true, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom }}
+      style={{ paddingTop: insets.top, paddingBottom: hasBottomInset ? insets.bottom : 0 }}
     >
       {/* Absolute children ignore padding, so they need a parent inside the safe area. */}
       <View className="flex-1">{children}</View>
@@ -47,12 +47,13 @@ export function Screen({ hasTabBar = false, children }: ScreenProps): ReactEleme
 
 /** A pushed screen with a centred title and a back button. */
 export function StackScreen({
+  hasBottomInset,
   children,
   ...headerProps
-}: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+}: ScreenHeaderProps & ScreenProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen>
+    <Screen hasBottomInset={hasBottomInset}>
       <ScreenHeader
         leading={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
         {...headerProps}
@@ -67,5 +68,21 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
     <ScrollView className="flex-1" contentContainerClassName="grow gap-3 px-4 pb-4">
       {children}
     </ScrollView>
+  );
+}
+
+/** A pushed screen whose content scrolls under the home indicator. */
+export function ScrollScreen({
+  children,
+  ...headerProps
+}: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <StackScreen hasBottomInset={false} {...headerProps}>
+      <ScrollContent>
+        {children}
+        <View style={{ height: insets.bottom }} />
+      </ScrollContent>
+    </StackScreen>
   );
 }

@@ -4,10 +4,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { Pressable, TextInput, View, type ViewProps } from 'react-native';
+import { TextInput, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { ModalLayer } from './modal-layer';
 import { COMPACT_FONT_SCALE, Text } from './text';
 
 const TOP_GAP = 12;
@@ -58,19 +59,7 @@ export function Sheet({
   }
 
   return (
-    <View
-      role="dialog"
-      aria-label={title}
-      aria-modal
-      onAccessibilityEscape={closeSheet}
-      className="flex-1"
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={closeSheet}
-        className="absolute inset-0 bg-scrim"
-      />
+    <ModalLayer role="dialog" title={title} onDismiss={closeSheet}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -125,6 +114,6 @@ export function Sheet({
           {footer}
         </View>
       </BottomSheet>
-    </View>
+    </ModalLayer>
   );
 }

@@ -72,3 +72,22 @@ export function StatePicker({
     </View>
   );
 }
+
+/** Names the columns of a list of right-aligned pickers that have no labels. */
+export function StateColumnHeadings(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row justify-end gap-1">
+      {ANSWERED_STATES.map((state) => (
+        <Text
+          key={state}
+          variant="caption"
+          color="muted"
+          allowFontScaling={false}
+          className="-mx-2 w-[60px] text-center"
+        >
+          {DAY_STATE_STYLES[state].label}
+        </Text>
+      ))}
+    </View>
+  );
+}

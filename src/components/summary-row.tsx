@@ -7,10 +7,23 @@ import { IconTile } from './icon-tile';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 
+/** A title with a trailing value, which moves to its own line when both do not fit. */
+export function TitleLine({ title, value }: { title: string; value?: string }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text variant="bodyStrong" className="shrink">
+        {title}
+      </Text>
+      {value !== undefined && <Text variant="bodyStrong">{value}</Text>}
+    </View>
+  );
+}
+
 type SummaryRowProps = {
   tone: DayState;
   icon?: IconName;
   title: string;
+  value?: string;
   subtitle?: string;
   trailing?: ReactNode;
 };
@@ -19,6 +32,7 @@ export function SummaryRow({
   tone,
   icon,
   title,
+  value,
   subtitle,
   trailing,
 }: SummaryRowProps): ReactElement {
@@ -26,7 +40,7 @@ export function SummaryRow({
     <View className="flex-row items-center gap-3">
       <IconTile tone={tone} icon={icon} />
       <View className="flex-1">
-        <Text variant="bodyStrong">{title}</Text>
+        <TitleLine title={title} value={value} />
         {subtitle !== undefined && (
           <Text variant="detail" color="muted">
             {subtitle}

@@ -11,7 +11,7 @@ import { StyleSheet, type TextInputProps, useWindowDimensions, View } from 'reac
 import { FONT_FAMILIES, RADII } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
 import { FieldError } from './field-error';
-import { Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 
 const LABEL_LINE_HEIGHT = 16;
 
@@ -50,12 +50,13 @@ export function TextField<TValues extends FieldValues, TOutput>({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
           {
-            paddingTop: 8 + LABEL_LINE_HEIGHT * fontScale,
+            paddingTop: 8 + LABEL_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE),
             color: colors.text,
             backgroundColor: colors.raised,
             borderColor: errorMessage ? colors.danger : validBorderColor,

@@ -18,7 +18,7 @@ const VARIANT_CLASS_NAMES = {
 
 /** The scale limit for labels in fixed columns, such as a tab or a calendar cell. */
 export const COMPACT_FONT_SCALE = 1.3;
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof VARIANT_CLASS_NAMES;

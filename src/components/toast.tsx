@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { Button } from './button';
 import { Text } from './text';
 
 const TOAST_DURATION_MS = 3500;
@@ -24,15 +23,30 @@ function renderToast({
     showToast('Undone');
   }
 
+  // The width leaves the header's buttons uncovered.
   return (
-    <View
-      className="min-h-11 w-[70%] flex-row items-center rounded-button border border-border bg-card px-2"
-      style={{ boxShadow: '0 4px 16px #00000033' }}
-    >
-      <Text role="status" variant="detailStrong" className="flex-1 px-2 py-2">
+    <View className="min-h-11 w-[70%] flex-row items-center justify-center rounded-button bg-text">
+      <Text
+        role="status"
+        variant="detailStrong"
+        color="background"
+        className={onUndo ? 'flex-1 py-2 pl-4' : 'shrink px-4 py-2 text-center'}
+      >
         {text1}
       </Text>
-      {onUndo && <Button variant="text" size="small" label="Undo" onPress={undoChange} />}
+      {onUndo && (
+        // Without `cancelable={false}`, the library's swipe handler takes a tap that moves 2 pt.
+        <Pressable
+          role="button"
+          cancelable={false}
+          onPress={undoChange}
+          className="min-h-11 justify-center px-4 active:opacity-60"
+        >
+          <Text variant="detailStrong" color="inverseAccent">
+            Undo
+          </Text>
+        </Pressable>
+      )}
     </View>
   );
 }
@@ -46,6 +60,10 @@ export function showToast(message: string, onUndo?: () => void): void {
     props: { onUndo },
     visibilityTime: onUndo ? UNDO_DURATION_MS : TOAST_DURATION_MS,
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 export function ToastHost(): ReactElement {

@@ -7,8 +7,8 @@ import fixture from '../../test/fixtures/backup-v1.json';
 import { listDates } from '../utils/dateKey';
 import { createDefaultAppData } from './appData';
 import { MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup, summarizeAppData } from './backup';
-import { MAX_IMPORT_JSON_BYTE_COUNT } from './csv/importLimits';
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT, parseDayCsvInBatches } from './dayCsv';
+import { MAX_IMPORT_JSON_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from './csv/importLimits';
+import { MAX_IMPORT_BYTE_COUNT, parseDayCsvInBatches } from './dayCsv';
 import { applyImportPlan, createImportPlan } from './importPlan';
 
 const FIXTURE_TEXT = JSON.stringify(fixture);

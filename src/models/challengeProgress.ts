@@ -1,8 +1,9 @@
 import {
   countDaysBetween,
   type DateKey,
-  getLastDateOfMonth,
+  getEarlierDate,
   getMonthKey,
+  getMonthRange,
   shiftDate,
   shiftDateByYears,
 } from '../utils/dateKey';
@@ -46,19 +47,17 @@ export function calculateChallengeProgress(
 ): ChallengeProgress {
   const { startDate } = challenge;
   const endDate = getChallengeEndDate(challenge);
-  const cutoffDate = challenge.abandonedDate ?? history.today;
-  const lastCountedDate = cutoffDate < endDate ? cutoffDate : endDate;
+  const lastCountedDate = getEarlierDate(challenge.abandonedDate ?? history.today, endDate);
   const records = listRecordsInRange(history.recordsByYear, startDate, lastCountedDate);
   const resolvedItems = filterItemsResolvedIn(history, { startDate, endDate: lastCountedDate });
-  const stateCounts = countStates(records);
   return {
     challenge,
     phase: getChallengePhase(challenge, history.today),
     endDate,
     elapsedDayCount: Math.max(0, countDaysBetween(startDate, lastCountedDate) + 1),
     records,
-    stateCounts,
-    noSpendDayCount: countNoSpendDays(stateCounts),
+    stateCounts: countStates(records),
+    noSpendDayCount: countNoSpendDays(records),
     savings: calculateSavings(records, resolvedItems),
   };
 }
@@ -68,7 +67,6 @@ export function getPresetPeriod(preset: ChallengePreset, today: DateKey): Challe
   if (preset === 'year') {
     return { startDate: today, lengthDays: countDaysBetween(today, shiftDateByYears(today, 1)) };
   }
-  const month = getMonthKey(today);
-  const startDate = `${month}-01`;
-  return { startDate, lengthDays: countDaysBetween(startDate, getLastDateOfMonth(month)) + 1 };
+  const { startDate, endDate } = getMonthRange(getMonthKey(today));
+  return { startDate, lengthDays: countDaysBetween(startDate, endDate) + 1 };
 }

@@ -22,11 +22,7 @@ import { listIgnoredColumnNames, readTable, type Table } from './csv/table';
 import { formatCategoriesCell, FORMULA_PATTERN } from './csv/textCell';
 
 export type { DayCsvError, DayCsvRow, NumberedRow };
-export {
-  MAX_IMPORT_BYTE_COUNT,
-  MAX_IMPORT_ROW_COUNT,
-  OVERSIZED_IMPORT_MESSAGE,
-} from './csv/importLimits';
+export { MAX_IMPORT_BYTE_COUNT, OVERSIZED_IMPORT_MESSAGE } from './csv/importLimits';
 
 const BATCH_ROW_COUNT = 1_000;
 

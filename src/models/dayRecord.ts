@@ -72,6 +72,10 @@ export function countStates(records: readonly Pick<DayRecord, 'state'>[]): State
   return counts;
 }
 
-export function countNoSpendDays(counts: StateCounts): number {
-  return counts.kept + counts.essentials;
+export function isNoSpendDay({ state }: Pick<DayRecord, 'state'>): boolean {
+  return state === 'kept' || state === 'essentials';
+}
+
+export function countNoSpendDays(records: readonly Pick<DayRecord, 'state'>[]): number {
+  return records.filter(isNoSpendDay).length;
 }

@@ -1,7 +1,17 @@
-import { type DateKey, getLastDateOfMonth, getMonthKey, listDates } from '../utils/dateKey';
+import {
+  type DateKey,
+  type DateRange,
+  getLaterDate,
+  getMonthKey,
+  getMonthRange,
+  listDates,
+  shiftDate,
+} from '../utils/dateKey';
 import type { DayChange } from './dayRecord';
 import { canAddFreeze, isDateLocked } from './limits';
 import { indexRecordsByDate, listRecordsInRange, type RecordsByYear } from './recordsByYear';
+
+const RECENT_GAP_DAY_COUNT = 7;
 
 export type DayRuleContext = { recordsByYear: RecordsByYear; today: DateKey; isPro: boolean };
 export type FreezeViolation = 'freezes' | 'answeredPastDate';
@@ -12,8 +22,8 @@ export function findFreezeViolation(
   date: DateKey,
   { recordsByYear, today, isPro }: DayRuleContext,
 ): FreezeViolation | undefined {
-  const month = getMonthKey(date);
-  const monthRecords = listRecordsInRange(recordsByYear, `${month}-01`, getLastDateOfMonth(month));
+  const { startDate, endDate } = getMonthRange(getMonthKey(date));
+  const monthRecords = listRecordsInRange(recordsByYear, startDate, endDate);
   const existingRecord = monthRecords.find((record) => record.date === date);
   if (existingRecord?.state === 'frozen') return undefined;
   if (existingRecord && date < today) return 'answeredPastDate';
@@ -50,4 +60,17 @@ export function findUnansweredDates(
 ): DateKey[] {
   const recordsByDate = indexRecordsByDate(listRecordsInRange(recordsByYear, startDate, endDate));
   return listDates(startDate, endDate).filter((date) => !recordsByDate.has(date));
+}
+
+/** Finds the latest range of unanswered dates that ends in the week before `today`. */
+export function findRecentGap(
+  recordsByYear: RecordsByYear,
+  today: DateKey,
+  minDate: DateKey,
+): DateRange | undefined {
+  const searchStartDate = getLaterDate(minDate, shiftDate(today, -RECENT_GAP_DAY_COUNT));
+  const endDate = findUnansweredDates(recordsByYear, searchStartDate, shiftDate(today, -1)).pop();
+  if (!endDate) return undefined;
+  const previousRecord = listRecordsInRange(recordsByYear, minDate, endDate).pop();
+  return { startDate: previousRecord ? shiftDate(previousRecord.date, 1) : minDate, endDate };
 }

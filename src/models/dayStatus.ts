@@ -13,7 +13,7 @@ export function getDayStatus(
   { recordsByYear, today, isPro }: DayRuleContext,
 ): DayStatus {
   if (date > today) return 'future';
-  if (isDateLocked(date, today, isPro)) return 'locked';
   if (date < historyStartDate) return 'beforeHistory';
+  if (isDateLocked(date, today, isPro)) return 'locked';
   return findRecord(recordsByYear, date)?.state ?? 'unanswered';
 }

@@ -4,7 +4,7 @@ import { DAY_MS } from '../utils/duration';
 import { timestampSchema } from './fieldSchemas';
 import { PLAN_IDS, type PlanId } from './offer';
 
-export const ENTITLEMENT_CACHE_TTL_MS = 7 * DAY_MS;
+const ENTITLEMENT_CACHE_TTL_MS = 7 * DAY_MS;
 
 export const entitlementSchema = z.object({
   isPro: z.boolean(),
@@ -38,7 +38,8 @@ export const NO_ENTITLEMENT: Entitlement = { isPro: false, source: 'none', check
 export function isProActive(entitlement: Entitlement, now: number): boolean {
   if (!entitlement.isPro) return false;
   if (entitlement.source === 'lifetime') return true;
-  return now - entitlement.checkedAt <= ENTITLEMENT_CACHE_TTL_MS;
+  // The absolute value bounds a `checkedAt` that a wrong clock put in the future.
+  return Math.abs(now - entitlement.checkedAt) <= ENTITLEMENT_CACHE_TTL_MS;
 }
 
 export function grantsPro({ lifetimeStatus, subscription }: StoreEntitlement): boolean {

@@ -1,7 +1,7 @@
 import { type DateKey, type DateRange, getMonthKey, shiftDate, shiftMonth } from '../utils/dateKey';
 import { toTimestamp } from '../utils/zonedTime';
 import { sumAmounts } from './amount';
-import { countNoSpendDays, countStates, type DayRecord } from './dayRecord';
+import { countNoSpendDays, type DayRecord } from './dayRecord';
 import { findFirstRecordDate, listRecordsInRange, type RecordsByYear } from './recordsByYear';
 import { sumLetGoPrices, type WaitItem } from './waitItem';
 
@@ -29,7 +29,7 @@ export type PeriodSummary = {
 
 /** Returns (kept + essentials) / answered days, or null when there are no records. */
 export function calculateNoSpendRate(records: readonly Pick<DayRecord, 'state'>[]): number | null {
-  return records.length === 0 ? null : countNoSpendDays(countStates(records)) / records.length;
+  return records.length === 0 ? null : countNoSpendDays(records) / records.length;
 }
 
 export function calculateSavings(
@@ -78,7 +78,7 @@ export function summarizePeriod(period: InsightPeriod, history: History): Period
   return {
     range,
     records,
-    noSpendDayCount: countNoSpendDays(countStates(records)),
+    noSpendDayCount: countNoSpendDays(records),
     noSpendRate: calculateNoSpendRate(records),
     previousNoSpendRate: calculateNoSpendRate(previousRecords),
     savings: calculateSavings(records, waitItems),

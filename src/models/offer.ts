@@ -1,8 +1,9 @@
+import { MONTHS_PER_YEAR } from '../utils/dateKey';
+
 export const PLAN_IDS = ['yearly', 'monthly'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
 export const MICROS_PER_UNIT = 1_000_000;
-const MONTHS_PER_YEAR = 12;
 
 export type Offer = {
   planId: PlanId;

@@ -18,6 +18,7 @@ export const settingsSchema = z.object({
   onboardingDate: dateKeySchema.optional(),
   urgeReason: urgeReasonSchema.optional(),
   isWidgetHintDismissed: z.boolean(),
+  isProLapseNoticeDue: z.boolean().optional(),
   lastBackupAt: timestampSchema.optional(),
   /** The record count when a backup was last made or its prompt was last dismissed. */
   backupPromptRecordCount: z.number().int().nonnegative(),

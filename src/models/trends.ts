@@ -6,7 +6,7 @@ import {
   listWeekdays,
   type MonthKey,
 } from '../utils/dateKey';
-import type { DayRecord } from './dayRecord';
+import { type DayRecord, isNoSpendDay } from './dayRecord';
 
 type DatedState = Pick<DayRecord, 'date' | 'state'>;
 
@@ -31,10 +31,6 @@ function countByKey<TKey>(
     if (isMatch(record)) bucket.matchCount += 1;
   }
   return [...buckets.values()];
-}
-
-function isNoSpendDay({ state }: DatedState): boolean {
-  return state === 'kept' || state === 'essentials';
 }
 
 /** Has one bucket per month from the first record to the last, empty months included. */

@@ -8,14 +8,14 @@ describe('createWidgetSnapshot', () => {
     expect(snapshot).toMatchObject({
       state: 'unanswered',
       run: 10,
-      checkpoint: { date: '2027-01-17', run: 7, best: 7 },
+      checkpoint: { date: '2027-01-17', currentStreak: 7, bestStreak: 7 },
     });
   });
 
-  it('sets checkpoint.run to 0 when the last streak ended before the checkpoint', () => {
+  it('sets checkpoint.currentStreak to 0 when the last streak ended before the checkpoint', () => {
     const snapshot = buildSnapshot(buildKeptRecords('2027-01-11', '2027-01-16'), '2027-01-21');
 
-    expect(snapshot.checkpoint).toEqual({ date: '2027-01-17', run: 0, best: 6 });
+    expect(snapshot.checkpoint).toEqual({ date: '2027-01-17', currentStreak: 0, bestStreak: 6 });
   });
 
   it('holds four states for ten years of history', () => {

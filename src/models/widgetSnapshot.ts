@@ -9,7 +9,7 @@ const CHECKPOINT_AGE_DAY_COUNT = 4;
 const MAX_DATE: DateKey = '9999-12-31';
 
 /** The length of the streak that ends exactly on `date`, and the best streak up to `date`. */
-type StreakCheckpoint = { date: DateKey; run: number; best: number };
+type StreakCheckpoint = { date: DateKey; currentStreak: number; bestStreak: number };
 
 /**
  * What the widgets show on `date`. `checkpoint` and `recentStates`, which holds every record after
@@ -35,11 +35,14 @@ type WidgetContext = Pick<
 >;
 
 function createCheckpoint(streaks: readonly Streak[], date: DateKey): StreakCheckpoint {
-  const checkpoint = { date, run: 0, best: 0 };
+  const checkpoint = { date, currentStreak: 0, bestStreak: 0 };
   for (const { startDate, endDate, dayCount } of streaks) {
     if (startDate > date) break;
-    if (endDate >= date) checkpoint.run = countDaysBetween(startDate, date) + 1;
-    checkpoint.best = Math.max(checkpoint.best, endDate >= date ? checkpoint.run : dayCount);
+    if (endDate >= date) checkpoint.currentStreak = countDaysBetween(startDate, date) + 1;
+    checkpoint.bestStreak = Math.max(
+      checkpoint.bestStreak,
+      endDate >= date ? checkpoint.currentStreak : dayCount,
+    );
   }
   return checkpoint;
 }

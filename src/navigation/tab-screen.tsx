@@ -13,7 +13,7 @@ export function TabScreen({
 }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen hasTabBar>
+    <Screen hasBottomInset={false}>
       <ScreenHeader
         title={title}
         trailing={

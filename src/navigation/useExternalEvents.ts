@@ -1,19 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import type { AnsweredState } from '../models/dayRecord';
 import { dateKeySchema } from '../models/fieldSchemas';
 import { TIMER_NOTIFICATION_ID } from '../models/urgeNotifications';
 import { useDayActions } from '../screens/day/useDayActions';
 import type { NotificationResponse } from '../services/notifications/notificationService';
 import { useServices } from '../services/servicesContext';
-import { selectDayRecord, selectQuestionDate } from '../store/days/daySelectors';
-import { sampleDevice, selectToday } from '../store/device/deviceSlice';
+import {
+  selectDayRecord,
+  selectIsDateLocked,
+  selectQuestionDate,
+} from '../store/days/daySelectors';
+import { selectToday } from '../store/device/deviceSlice';
 import { useAppSelector, useAppStore } from '../store/hooks';
 import { watchNotificationResponses } from '../store/notifications/notificationThunks';
+import { loadAppData } from '../store/storage/storageThunks';
 import type { RootState } from '../store/types';
 import { selectFirstWidgetConflict } from '../store/widgets/widgetInboxSlice';
 import { syncWidgets } from '../store/widgets/widgetThunks';
+import type { DateKey } from '../utils/dateKey';
 import { DAY_URL_PREFIX } from '../widgets/widgetLinks';
-import type { RouteProps } from './routes';
+import type { RouteProps, TabParamList } from './routes';
 
 /** Routes notification responses, links and conflicting widget answers to their screens. */
 export function useExternalEvents(navigation: RouteProps<'Tabs'>['navigation']): void {
@@ -22,50 +30,60 @@ export function useExternalEvents(navigation: RouteProps<'Tabs'>['navigation']):
   const { saveDay } = useDayActions();
   const widgetConflict = useAppSelector(selectFirstWidgetConflict);
 
-  /** An event can precede the foreground event that updates the date and imports widget answers. */
-  async function getCurrentState(): Promise<RootState> {
-    store.dispatch(sampleDevice());
+  /** Waits for any import in progress, and applies the current date and pending widget answers. */
+  async function refreshState(): Promise<RootState> {
+    await store.dispatch(loadAppData());
     await store.dispatch(syncWidgets());
     return store.getState();
   }
 
+  const openWidgetConflict = useEffectEvent(() => {
+    const conflict = selectFirstWidgetConflict(store.getState());
+    if (!conflict) return;
+    const { id, date, state } = conflict;
+    navigation.navigate('ConfirmAnswer', { date, proposedState: state, widgetAnswerId: id });
+  });
+
+  const showTab = useEffectEvent((params: NavigatorScreenParams<TabParamList>) => {
+    navigation.popTo('Tabs', params);
+    openWidgetConflict();
+  });
+
+  function openConfirmation(date: DateKey, proposedState?: AnsweredState): void {
+    const state = store.getState();
+    if (date > selectToday(state) || date === selectFirstWidgetConflict(state)?.date) return;
+    if (selectIsDateLocked(state, date)) navigation.navigate('Paywall', { limit: 'history' });
+    else navigation.navigate('ConfirmAnswer', { date, proposedState });
+  }
+
   const handleResponse = useEffectEvent(async ({ id, date, answer }: NotificationResponse) => {
+    const state = await refreshState();
     if (!date) {
-      const tool = id === TIMER_NOTIFICATION_ID ? 'timer' : 'waiting';
-      navigation.popTo('Tabs', { screen: 'Urges', params: { tool } });
+      showTab({
+        screen: 'Urges',
+        params: { tool: id === TIMER_NOTIFICATION_ID ? 'timer' : 'waiting' },
+      });
       return;
     }
 
-    navigation.popTo('Tabs', { screen: 'Today' });
-    const state = await getCurrentState();
+    showTab({ screen: 'Today' });
     const record = selectDayRecord(state, date);
     if (answer && !record) saveDay({ date, state: answer });
-    else if (answer && answer !== record?.state)
-      navigation.navigate('ConfirmAnswer', { date, proposedState: answer });
-    else if (!record && date !== selectQuestionDate(state))
-      navigation.navigate('ConfirmAnswer', { date });
+    else if (answer && answer !== record?.state) openConfirmation(date, answer);
+    else if (!record && date !== selectQuestionDate(state)) openConfirmation(date);
   });
 
   const handleUrl = useEffectEvent(async (url: string) => {
-    navigation.popTo('Tabs', { screen: 'Today' });
+    await refreshState();
+    showTab({ screen: 'Today' });
     const date = dateKeySchema.safeParse(url.replace(DAY_URL_PREFIX, '')).data;
-    if (date && date <= selectToday(await getCurrentState()))
-      navigation.navigate('ConfirmAnswer', { date });
+    if (date) openConfirmation(date);
   });
 
   useEffect(
     () => store.dispatch(watchNotificationResponses((response) => handleResponse(response))),
     [store],
   );
-
-  useEffect(() => {
-    void system.getInitialUrl().then((url) => (url ? handleUrl(url) : undefined));
-    return system.addUrlListener((url) => handleUrl(url));
-  }, [system]);
-
-  useEffect(() => {
-    if (!widgetConflict) return;
-    const { id, date, state } = widgetConflict;
-    navigation.navigate('ConfirmAnswer', { date, proposedState: state, widgetAnswerId: id });
-  }, [navigation, widgetConflict]);
+  useEffect(() => system.addUrlListener((url) => handleUrl(url)), [system]);
+  useEffect(() => openWidgetConflict(), [widgetConflict]);
 }

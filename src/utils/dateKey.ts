@@ -19,9 +19,19 @@ export type MonthKey = string;
 export type DateRange = { startDate: DateKey; endDate: DateKey };
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
 const EPOCH_WEEKDAY = 4;
 
-export function toDateKey(date: Date): DateKey {
+function toDateKey(date: Date): DateKey {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
@@ -33,6 +43,14 @@ export function toDayIndex(date: DateKey): number {
 
 export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {
   return toDayIndex(endDate) - toDayIndex(startDate);
+}
+
+export function getEarlierDate(left: DateKey, right: DateKey): DateKey {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: DateKey, right: DateKey): DateKey {
+  return left > right ? left : right;
 }
 
 export function shiftDate(date: DateKey, dayCount: number): DateKey {
@@ -59,8 +77,8 @@ export function getYearKey(dateOrMonth: DateKey | MonthKey): string {
   return dateOrMonth.slice(0, 4);
 }
 
-export function getLastDateOfMonth(month: MonthKey): DateKey {
-  return toDateKey(lastDayOfMonth(parseISO(month)));
+export function getMonthRange(month: MonthKey): DateRange {
+  return { startDate: `${month}-01`, endDate: toDateKey(lastDayOfMonth(parseISO(month))) };
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
@@ -89,8 +107,9 @@ export function listMonths(startMonth: MonthKey, endMonth: MonthKey): MonthKey[]
 
 /** Splits `month` into rows of seven. Positions outside the month are `undefined`. */
 export function listMonthWeeks(month: MonthKey, firstWeekday: number): (DateKey | undefined)[][] {
-  const dates = listDates(`${month}-01`, getLastDateOfMonth(month));
-  const offset = listWeekdays(firstWeekday).indexOf(getWeekday(`${month}-01`));
+  const { startDate, endDate } = getMonthRange(month);
+  const dates = listDates(startDate, endDate);
+  const offset = listWeekdays(firstWeekday).indexOf(getWeekday(startDate));
   const weekCount = Math.ceil((offset + dates.length) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_, weekIndex) =>
     Array.from(

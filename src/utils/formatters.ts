@@ -22,10 +22,8 @@ const DATE_STYLES = {
 
 const MONTH_STYLES = {
   full: { month: 'long', year: 'numeric' },
-  shortWithYear: { month: 'short', year: 'numeric' },
   long: { month: 'long' },
   short: { month: 'short' },
-  narrow: { month: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const FIRST_SUNDAY_DAY_INDEX = 3;

@@ -1,4 +1,5 @@
 import type { AnsweredState } from '../models/dayRecord';
+import { WEEKDAY_NAMES } from '../utils/dateKey';
 
 const ANSWERED_TEXT: Record<AnsweredState, { title: string; summary: string }> = {
   kept: { title: 'Today is kept', summary: 'Kept today' },
@@ -12,20 +13,15 @@ export const WIDGET_TEXT = {
   appName: 'Unspent',
   setupMessage: 'Open the app to start your run.',
   setupAction: 'Get started',
-  runUnit: 'day run',
+  streakUnit: 'day run',
   best: 'Best',
   unanswered: 'Unanswered',
   changeAnswer: 'Change answer',
-  questions: {
-    today: {
-      small: 'Buy anything unnecessary today?',
-      medium: 'Did you buy anything unnecessary today?',
-    },
-    yesterday: {
-      small: 'Buy anything unnecessary yesterday?',
-      medium: 'Did you buy anything unnecessary yesterday?',
-    },
+  questionPrefixes: {
+    small: 'Buy anything unnecessary',
+    medium: 'Did you buy anything unnecessary',
   },
+  weekdayNames: WEEKDAY_NAMES,
   answers: {
     kept: { label: 'No', accessibilityLabel: 'No, I bought nothing unnecessary' },
     spent: { label: 'Yes', accessibilityLabel: 'Yes, I bought something unnecessary' },

@@ -14,7 +14,7 @@ it('acceptance 9: locks a day 120 days back and still exports it', async () => {
 
   await pressButton(/23 September 2026, Locked/);
 
-  expect(screen.getByText('Days older than 90 days are locked on the free plan.')).toBeVisible();
+  expect(screen.getByText('Days before the last 90 are locked.')).toBeVisible();
   await pressButton('Close');
   await openSetting(/^Export CSV/);
   expect(services.files.sharedFiles[0]?.text).toContain('2026-09-23,spent,12.5');

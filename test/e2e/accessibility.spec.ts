@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { test } from '../preview';
-import { TOURS } from '../tours';
+import { SCREEN_FLOWS } from '../flows';
 
 const TRANSITION_DURATION_MS = 600;
 
@@ -25,22 +25,22 @@ function findSmallTargets(page: Page) {
           ({ offsetWidth, offsetHeight }) =>
             offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44,
         )
-        .map((element) => element.ariaLabel ?? element.textContent),
+        .map((element) => `target under 44 pt: ${element.ariaLabel ?? element.textContent}`),
     );
 }
 
-// The preview fixture also fails each tour on a console message or a request that leaves localhost.
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`finds no serious axe violation or target under 44 pt in the ${tourName} states`, async ({
-    preview,
-    page,
-  }) => {
+// The preview fixture also fails each flow on a console message or a request that leaves localhost.
+for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+  test(`finds no accessibility violation in the ${flowName} states`, async ({ preview, page }) => {
     test.slow();
-    await runTour(preview, async (stateName) => {
+    await runFlow(preview, async (stateName) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
 
-      expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-      expect.soft(await findSmallTargets(page), stateName).toEqual([]);
+      const violations = [
+        ...(await findSeriousViolations(page)),
+        ...(await findSmallTargets(page)),
+      ];
+      expect.soft(violations, stateName).toEqual([]);
     });
   });
 }

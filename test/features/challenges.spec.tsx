@@ -37,19 +37,32 @@ it('creates a challenge from the preset for this month', async () => {
   expect(screen.getByLabelText('No-buy January, Day 21 of 31')).toBeVisible();
 });
 
-it.each([
-  ['Target saving', '14,99', 'Target $14.99'],
-  ['Length in days', '367', 'Enter a whole number from 1 to 366.'],
-  ['Target no-spend days', '8', 'Enter no more days than the challenge has.'],
-  ['Start date', '2027-02-01', 'Starts 1 February · 7 days'],
-])('handles %s set to %s', async (label, text, expectedText) => {
+async function submitNewChallenge(label: string, text: string) {
   await openChallenges([]);
   await pressButton('Add a challenge');
-
   await fillField(label, text);
   await pressButton('Save');
+}
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+it('parses 14,99 as the target saving', async () => {
+  await submitNewChallenge('Target saving', '14,99');
+
+  expect(screen.getByText('Target $14.99')).toBeVisible();
+});
+
+it('lists a challenge with a future start date as upcoming', async () => {
+  await submitNewChallenge('Start date', '2027-02-01');
+
+  expect(screen.getByText('Starts 1 February · 7 days')).toBeVisible();
+});
+
+it.each([
+  ['Length in days', '367', 'Enter a whole number from 1 to 366.'],
+  ['Target no-spend days', '8', 'Enter no more days than the challenge has.'],
+])('rejects %s of %s', async (label, text, expectedError) => {
+  await submitNewChallenge(label, text);
+
+  expect(screen.getByText(expectedError)).toBeVisible();
 });
 
 it('stays active and recounts when one of its days is edited to spent', async () => {
@@ -61,7 +74,7 @@ it('stays active and recounts when one of its days is edited to spent', async ()
 
   await pressTab('Progress');
   expect(screen.getByText('Day 4 of 7')).toBeVisible();
-  expect(screen.getByText('2 no-spend days · 0 frozen · 1 spent')).toBeVisible();
+  expect(screen.getByText('2 no-spend days · 1 spent')).toBeVisible();
 });
 
 it('shows a summary once the last date has passed', async () => {
@@ -93,15 +106,32 @@ it('deletes a challenge after a confirmation', async () => {
   expect(screen.getByText('Set yourself a challenge')).toBeVisible();
 });
 
-it('lets a lapsed user edit a challenge', async () => {
+it('lets a lapsed user rename a challenge', async () => {
   await openChallenges([WEEK], { billingState: 'none' });
   await pressButton(/Quiet week/);
 
   await pressButton('Edit');
-  await fillField('Length in days', '14');
+  await fillField('Name', 'Calm week');
   await pressButton('Save');
 
-  expect(screen.getByText('Day 4 of 14')).toBeVisible();
+  expect(screen.getByText('Calm week')).toBeVisible();
+});
+
+it('opens the Paywall when a lapsed user moves a challenge to other dates', async () => {
+  await openChallenges([WEEK], { billingState: 'none' });
+  await pressButton(/Quiet week/);
+
+  await pressButton('Edit');
+  await fillField('Start date', '2026-03-05');
+  await pressButton('Save');
+
+  expect(screen.getByText('Challenges are part of Pro.')).toBeVisible();
+});
+
+it('shows a challenge that has just ended on Today', async () => {
+  await renderApp({ today: '2027-01-25', data: { challenges: [WEEK] } });
+
+  expect(screen.getByLabelText('Quiet week, Finished')).toBeVisible();
 });
 
 it('opens the Paywall when a lapsed user adds a challenge', async () => {

@@ -30,19 +30,27 @@ it('ends with a summary when every question is ticked', async () => {
   expect(screen.getByText('You’ve thought it through')).toBeVisible();
 });
 
-it.each([
-  ['', 'Enter a question.'],
-  ['x'.repeat(121), 'Use 120 characters or fewer.'],
-  ['x'.repeat(120), '2 of 30'],
-])('validates the length of a new question (%#)', async (text, expectedText) => {
+async function submitNewQuestion(length: number) {
   await openChecklist(1);
   await pressButton('Edit questions');
   await pressButton('Add a question');
-
-  await fillField('Question', text);
+  await fillField('Question', 'x'.repeat(length));
   await pressButton('Save');
+}
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+it('adds a question of 120 characters', async () => {
+  await submitNewQuestion(120);
+
+  expect(screen.getByText('2 of 30')).toBeVisible();
+});
+
+it.each([
+  [0, 'Enter a question.'],
+  [121, 'Use 120 characters or fewer.'],
+])('rejects a question of %i characters', async (length, expectedError) => {
+  await submitNewQuestion(length);
+
+  expect(screen.getByText(expectedError)).toBeVisible();
 });
 
 it('refuses to delete the last question', async () => {

@@ -27,6 +27,20 @@ it('saves the answer for yesterday at 00:20 while yesterday is unanswered', asyn
   expect(await readStoredRecords()).toMatchObject([{ date: '2027-01-20', state: 'kept' }]);
 });
 
+it('asks about today only on request after yesterday is answered at 00:20', async () => {
+  await renderApp({
+    today: '2027-01-21',
+    time: '00:20',
+    settings: { onboardingDate: '2027-01-20' },
+  });
+  await pressButton('No');
+  expect(screen.getByText('Wednesday is kept')).toBeVisible();
+
+  await pressButton('Answer for today now');
+
+  expect(screen.getByText('Did you buy anything unnecessary today?')).toBeVisible();
+});
+
 it('asks about today from 04:00', async () => {
   await renderApp({
     today: '2027-01-21',

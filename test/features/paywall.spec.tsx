@@ -5,7 +5,7 @@ import type { TestServices } from '../testServices';
 import { openSetting, pressButton, pressRadio } from '../userActions';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
-const TRIAL_PLAN = 'Pro trial · renews 28 January';
+const TRIAL_PLAN = 'Pro trial · first payment 28 January';
 
 async function openPaywall(configureBilling?: (billing: TestServices['billing']) => void) {
   const { services } = await renderApp();
@@ -49,6 +49,15 @@ describe('offers', () => {
     await pressControl();
 
     expect(screen.getByText('$2.99 a month')).toBeVisible();
+  });
+
+  it('names the limit while the store is unreachable', async () => {
+    await renderApp({ beforeLaunch: ({ billing }) => billing.setFailureMode('offline') });
+    await openSetting(/^Essential categories/);
+
+    await pressButton('Add a category');
+
+    expect(screen.getByText('The free plan has 4 essential categories.')).toBeVisible();
   });
 
   it('opens the terms inside the app', async () => {

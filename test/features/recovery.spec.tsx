@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildKeptRecords } from '../builders';
+import backupV1 from '../fixtures/backup-v1.json';
 import { advanceTime, renderApp } from '../renderApp';
 import { pressButton } from '../userActions';
 
@@ -30,6 +31,26 @@ describe('unreadable storage', () => {
 
     expect(screen.getByText('Your record couldn’t be opened')).toBeVisible();
     expect(services.storage.writtenKeys).toEqual([]);
+  });
+
+  it('shares the values that are readable', async () => {
+    const { services } = await renderUnreadableApp();
+
+    await pressButton('Share the raw data');
+
+    expect(services.files.sharedFiles[0]?.text).toContain('2026-12-22');
+  });
+
+  it('retains the unreadable value when a backup is restored', async () => {
+    const { services } = await renderUnreadableApp();
+    services.storage.shouldFailRead = (key) => key === 'unspent:g1:settings';
+    services.files.setNextPickedFile({ name: 'backup.json', text: JSON.stringify(backupV1) });
+
+    for (const name of ['Restore from a backup', 'Choose a backup', 'Restore', 'Replace'])
+      await pressButton(name);
+
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeVisible();
+    expect(services.storage.values.has('unspent:g1:settings')).toBe(true);
   });
 
   it('opens the record on Retry once reading succeeds', async () => {

@@ -35,6 +35,15 @@ describe('scheduling', () => {
     expect(services.notifications.listDelivered()).toHaveLength(45);
   });
 
+  it('schedules today when onboardingDate is in the future', async () => {
+    const { services } = await renderApp({
+      today: MONDAY,
+      settings: { onboardingDate: '2030-01-01' },
+    });
+
+    expect(services.notifications.listPending()[0]?.date).toBe(MONDAY);
+  });
+
   it('follows a change of the reminder time', async () => {
     const { services } = await renderApp({ today: MONDAY });
     await openSetting(/^Reminder/);

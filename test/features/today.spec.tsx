@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildKeptRecords, buildRecord } from '../builders';
-import { renderApp } from '../renderApp';
+import { emitEvent, renderApp } from '../renderApp';
 import { fillField, pressButton, pressRadio, pressTab } from '../userActions';
 
 describe('answering', () => {
@@ -33,11 +33,22 @@ describe('answering', () => {
   });
 
   it('shows the no-spend count of the month after a spent day', async () => {
-    await renderApp({ records: buildKeptRecords('2027-01-03', '2027-01-20') });
+    await renderApp({
+      records: buildKeptRecords('2027-01-03', '2027-01-20'),
+      settings: { onboardingDate: '2026-12-01' },
+    });
 
     await pressButton('Yes');
 
-    expect(screen.getByText('18 of 21 days this month still stand.')).toBeVisible();
+    expect(screen.getByText('18 of 21 days this month were no-spend.')).toBeVisible();
+  });
+
+  it('counts the month from the first day for a new user', async () => {
+    await renderApp({ records: buildKeptRecords('2027-01-19', '2027-01-20') });
+
+    await pressButton('Yes');
+
+    expect(screen.getByText('2 of 3 days this month were no-spend.')).toBeVisible();
   });
 
   it('restores the streak when a spent today is frozen', async () => {
@@ -97,6 +108,23 @@ describe('backfill', () => {
     expect(screen.queryByText(/yesterday/)).toBeNull();
   });
 
+  it('still offers the rest of a gap after yesterday is answered', async () => {
+    await renderApp({ records: buildKeptRecords('2027-01-10', '2027-01-17') });
+
+    await pressRadio('Kept');
+
+    expect(screen.getByText('2 days have no answer yet.')).toBeVisible();
+  });
+
+  it('asks before it marks more than 31 days', async () => {
+    await renderApp({ records: [buildRecord('2026-12-01', 'kept')] });
+    await pressButton('Catch up');
+
+    await pressButton('Mark all kept');
+
+    expect(screen.getByText('Mark 50 days kept?')).toBeVisible();
+  });
+
   it('marks every day of a longer gap as kept', async () => {
     await renderApp({ records: buildKeptRecords('2027-01-10', '2027-01-15') });
     await pressButton('Catch up');
@@ -125,6 +153,17 @@ describe('backfill', () => {
 });
 
 describe('suggestions', () => {
+  it('reports that Pro has lapsed', async () => {
+    const { services } = await renderApp({
+      billingState: 'trial',
+      records: [buildRecord('2027-01-21', 'kept')],
+    });
+
+    await emitEvent(() => services.billing.setState('none'));
+
+    expect(screen.getByText('Pro has ended')).toBeVisible();
+  });
+
   it('shows the widget hint only after the first answer', async () => {
     await renderApp({ settings: { isWidgetHintDismissed: false } });
     expect(screen.queryByText('Answer from your Home Screen')).toBeNull();
@@ -148,7 +187,7 @@ describe('suggestions', () => {
 
   it('keeps a dismissed backup prompt hidden after a restart', async () => {
     const { restartApp } = await renderApp({
-      records: buildKeptRecords('2026-12-01', '2027-01-20'),
+      records: buildKeptRecords('2026-12-01', '2027-01-21'),
       settings: { backupPromptRecordCount: 0 },
     });
 

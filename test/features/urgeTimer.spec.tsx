@@ -50,6 +50,7 @@ it('resumes from the paused time after a restart', async () => {
 
 it.each(['Pause', 'Cancel'])('cancels the notification on %s', async (buttonName) => {
   const { services } = await startTimer();
+  expect(await services.notifications.getScheduledIds()).toContain('urge-timer');
 
   await pressButton(buttonName);
 

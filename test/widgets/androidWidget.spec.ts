@@ -35,6 +35,15 @@ it('cancels the reminder of the answered date', async () => {
   expect(services.notifications.listPending()[0]?.id).toBe('reminder-2027-01-22');
 });
 
+it('asks again when the write fails', async () => {
+  const { host, services } = await createDevice();
+  services.storage.shouldFailWrite = () => true;
+
+  await host.getView('small').press('No');
+
+  expect(host.getView('small').texts).toContain('Buy anything unnecessary today?');
+});
+
 it('redraws the other widgets after a click', async () => {
   const { host } = await createDevice();
 

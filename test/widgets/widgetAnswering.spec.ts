@@ -56,9 +56,9 @@ describe.each(WIDGET_PLATFORMS)('%s widget', (_platform, createHost) => {
   });
 
   it.each([
-    ['03:59', 'yesterday'],
+    ['03:59', 'on Thursday'],
     ['04:00', 'today'],
-  ])('at %s after an unanswered day asks about %s', async (time, dayName) => {
+  ])('at %s after an unanswered day ends the question with "%s"', async (time, dayName) => {
     const { host } = await createDevice();
 
     setTime(`2027-01-22T${time}`);

@@ -6,7 +6,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_IMPORT_BYTE_COUNT = 20 * MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
-export const MAX_IMPORT_CATEGORY_COUNT = 1_000;
+const MAX_IMPORT_CATEGORY_COUNT = 1_000;
 
 /** Keeps a year of records below the 2 MB that Android can read from one storage key. */
 export const MAX_ROW_CATEGORY_COUNT = 50;

@@ -6,11 +6,12 @@ import { ScrollContent } from '../../components/screen';
 import { SegmentedSwitch } from '../../components/segmented-switch';
 import { getFreeWindowStartDate } from '../../models/limits';
 import { TabScreen } from '../../navigation/tab-screen';
-import { selectGetDayStatus, selectHistoryStartDate } from '../../store/days/daySelectors';
+import { selectHistoryStartDate } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import {
   DAYS_PER_WEEK,
+  getLaterDate,
   getMonthKey,
   getYearKey,
   type MonthKey,
@@ -25,7 +26,7 @@ export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const historyStartDate = useAppSelector(selectHistoryStartDate);
-  const getDayStatus = useAppSelector(selectGetDayStatus);
+
   const [view, setView] = useState<keyof typeof VIEW_LABELS>('month');
   // Undefined follows the current month, also across midnight.
   const [pastMonth, setPastMonth] = useState<MonthKey>();
@@ -38,8 +39,7 @@ export function CalendarScreen(): ReactElement {
 
   function openBackfill(): void {
     const weekEarlier = shiftDate(historyStartDate, -DAYS_PER_WEEK);
-    const startDate =
-      getDayStatus(weekEarlier) === 'locked' ? getFreeWindowStartDate(today) : weekEarlier;
+    const startDate = getLaterDate(weekEarlier, getFreeWindowStartDate(today));
     navigation.navigate('Backfill', { startDate, canChangeStartDate: true });
   }
 

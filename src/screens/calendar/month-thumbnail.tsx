@@ -3,15 +3,15 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { COMPACT_FONT_SCALE, Text } from '../../components/text';
-import { countNoSpendDays, countStates } from '../../models/dayRecord';
+import { countNoSpendDays } from '../../models/dayRecord';
 import { selectGetDayStatus, selectVisibleRecords } from '../../store/days/daySelectors';
 import { selectRegion, selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import {
   DAYS_PER_WEEK,
-  getLastDateOfMonth,
   getMonthKey,
+  getMonthRange,
   listMonthWeeks,
   type MonthKey,
 } from '../../utils/dateKey';
@@ -29,12 +29,10 @@ export function MonthThumbnail({
   const { firstWeekday } = useAppSelector(selectRegion);
   const currentMonth = getMonthKey(useAppSelector(selectToday));
   const getDayStatus = useAppSelector(selectGetDayStatus);
-  const endDate = getLastDateOfMonth(month);
-  const records = useAppSelector((state) => selectVisibleRecords(state, `${month}-01`, endDate));
+  const { startDate, endDate } = getMonthRange(month);
+  const records = useAppSelector((state) => selectVisibleRecords(state, startDate, endDate));
   const isLocked = getDayStatus(endDate) === 'locked';
-  const summary = isLocked
-    ? 'Locked'
-    : formatCount(countNoSpendDays(countStates(records)), 'no-spend day');
+  const summary = isLocked ? 'Locked' : formatCount(countNoSpendDays(records), 'no-spend day');
 
   return (
     <Pressable

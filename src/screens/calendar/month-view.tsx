@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { SectionTitle } from '../../components/section-title';
 import { SummaryCard } from '../../components/summary-row';
-import { Text } from '../../components/text';
 import { selectVisibleRecords } from '../../store/days/daySelectors';
 import { selectRegion, selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import {
-  getLastDateOfMonth,
   getMonthKey,
+  getMonthRange,
   listMonthWeeks,
   type MonthKey,
   shiftMonth,
@@ -26,8 +25,7 @@ export function MonthView({ month, onChangeMonth }: MonthViewProps): ReactElemen
   const { formatDate, formatMonth, formatMoney } = useAppSelector(selectFormatters);
   const { firstWeekday } = useAppSelector(selectRegion);
   const today = useAppSelector(selectToday);
-  const startDate = `${month}-01`;
-  const endDate = getLastDateOfMonth(month);
+  const { startDate, endDate } = getMonthRange(month);
   const records = useAppSelector((state) => selectVisibleRecords(state, startDate, endDate));
   const openDayEditor = useOpenDayEditor();
   const notedRecords = records.filter((record) => record.note).reverse();
@@ -53,9 +51,7 @@ export function MonthView({ month, onChangeMonth }: MonthViewProps): ReactElemen
                 tone={state}
                 title={formatDate(date, 'weekdayShort')}
                 subtitle={note}
-                trailing={
-                  amount !== undefined && <Text variant="bodyStrong">{formatMoney(amount)}</Text>
-                }
+                value={amount === undefined ? undefined : formatMoney(amount)}
                 onPress={() => openDayEditor(date)}
               />
             ))}

@@ -2,11 +2,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/button';
+import { useConfirmDialog } from '../../components/confirm-dialog';
 import { PickerRow } from '../../components/picker-row';
 import { Sheet } from '../../components/sheet';
-import { StatePicker } from '../../components/state-picker';
+import { StateColumnHeadings, StatePicker } from '../../components/state-picker';
 import { Text } from '../../components/text';
-import { findUnansweredDates } from '../../models/dayRules';
+import { findFreezeViolation, findUnansweredDates } from '../../models/dayRules';
 import { FREE_HISTORY_DAY_COUNT, getFreeWindowStartDate } from '../../models/limits';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/servicesContext';
@@ -16,9 +17,10 @@ import {
   selectDayRuleContext,
 } from '../../store/days/daySelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { type DateKey, shiftDate, shiftDateByYears } from '../../utils/dateKey';
 import { formatCount } from '../../utils/formatCount';
+import { FreezeHint } from './freeze-hint';
 import { useDayActions } from './useDayActions';
 
 const PAGE_ROW_COUNT = 31;
@@ -49,7 +51,9 @@ export function BackfillSheet({ navigation, route }: RouteProps<'Backfill'>): Re
   const { canChangeStartDate } = route.params;
   const { DateTimePicker } = useServices();
   const { formatDate } = useAppSelector(selectFormatters);
-  const { recordsByYear, today, isPro } = useAppSelector(selectDayRuleContext);
+  const context = useAppSelector(selectDayRuleContext);
+  const { recordsByYear, today, isPro } = context;
+  const requestConfirmation = useConfirmDialog();
   const { markDaysKept } = useDayActions();
   const [startDate, setStartDate] = useState(route.params.startDate);
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
@@ -62,9 +66,17 @@ export function BackfillSheet({ navigation, route }: RouteProps<'Backfill'>): Re
     [initialRecords, startDate, yesterday],
   );
   const unansweredDates = findUnansweredDates(recordsByYear, startDate, yesterday);
+  const latestDate = unansweredDates.at(-1);
 
-  function markAllKept(): void {
-    if (markDaysKept(unansweredDates)) navigation.goBack();
+  async function markAllKept(): Promise<void> {
+    const isConfirmed =
+      unansweredDates.length <= PAGE_ROW_COUNT ||
+      (await requestConfirmation({
+        title: `Mark ${unansweredDates.length} days kept?`,
+        message: `That is every day without an answer since ${formatDate(startDate, 'long')}.`,
+        confirmLabel: 'Mark them kept',
+      }));
+    if (isConfirmed && markDaysKept(unansweredDates)) navigation.goBack();
   }
 
   return (
@@ -98,12 +110,16 @@ export function BackfillSheet({ navigation, route }: RouteProps<'Backfill'>): Re
           />
         </PickerRow>
       )}
-      <Text variant="detail" color="muted" className="min-h-10 px-1">
+      <Text variant="detail" color="muted" className="px-1">
         {unansweredDates.length > 0
-          ? `${formatCount(unansweredDates.length, 'day')} to go. Tap kept, essentials, frozen or spent for each, or mark all that are left as kept.`
+          ? `${formatCount(unansweredDates.length, 'day')} without an answer. Answered days stay as they are.`
           : `Every day since ${formatDate(startDate, 'long')} has an answer.`}
       </Text>
+      {latestDate && findFreezeViolation(latestDate, context) === 'freezes' && (
+        <FreezeHint date={latestDate} violation="freezes" />
+      )}
       <View className="gap-1.5">
+        {listedDates.length > 0 && <StateColumnHeadings />}
         {listedDates.slice(0, rowCount).map((date) => (
           <BackfillRow key={date} date={date} />
         ))}

@@ -9,7 +9,7 @@ import { ANSWERED_STATES, type AnsweredState } from '../../models/dayRecord';
 import type { RouteProps } from '../../navigation/routes';
 import { selectCanFreezeDate, selectVisibleRecords } from '../../store/days/daySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { widgetConflictResolved } from '../../store/widgets/widgetInboxSlice';
 import { DAY_STATE_STYLES } from '../../theme/dayStateStyles';
 import { DayQuestion } from './day-question';
@@ -30,9 +30,10 @@ export function ConfirmAnswerSheet({
 
   useEffect(() => {
     if (!widgetAnswerId) return undefined;
-    return navigation.addListener('beforeRemove', () =>
-      dispatch(widgetConflictResolved(widgetAnswerId)),
-    );
+    return navigation.addListener('beforeRemove', ({ data }) => {
+      // POP_TO comes from a link or a notification, not from the user's decision.
+      if (data.action.type !== 'POP_TO') dispatch(widgetConflictResolved(widgetAnswerId));
+    });
   }, [dispatch, navigation, widgetAnswerId]);
 
   function submitAnswer(state: AnsweredState): void {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -9,16 +9,14 @@ import { FieldError } from '../../components/field-error';
 import { FormSheet } from '../../components/form-sheet';
 import { StatePicker } from '../../components/state-picker';
 import { TextField } from '../../components/text-field';
+import { hideToast } from '../../components/toast';
 import { createDayFormSchema, toDayFormValues } from '../../models/dayForm';
 import { findFreezeViolation } from '../../models/dayRules';
 import type { RouteProps } from '../../navigation/routes';
 import { selectDayRecord, selectDayRuleContext } from '../../store/days/daySelectors';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectAmountFormat,
-  selectCurrency,
-  selectFormatters,
-} from '../../store/settings/settingsSlice';
+import { selectAmountFormat, selectFormatters } from '../../store/settings/formatSelectors';
+import { selectCurrency } from '../../store/settings/settingsSlice';
 import { CategoryChips } from './category-chips';
 import { FreezeHint } from './freeze-hint';
 import { useDayActions } from './useDayActions';
@@ -40,6 +38,9 @@ export function DayEditorSheet({ route }: RouteProps<'DayEditor'>): ReactElement
   const { control } = form;
   const { field: stateField, fieldState } = useController({ control, name: 'state' });
   const { field: categoriesField } = useController({ control, name: 'categoryIds' });
+
+  // A pending Undo would change the record under the form.
+  useEffect(hideToast, []);
 
   async function confirmDeletion(): Promise<boolean> {
     const isConfirmed = await requestConfirmation({

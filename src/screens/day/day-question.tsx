@@ -7,7 +7,7 @@ import type { AnsweredState } from '../../models/dayRecord';
 import { selectCanFreezeDate } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { DAY_STATE_STYLES } from '../../theme/dayStateStyles';
 import { type DateKey, getWeekday } from '../../utils/dateKey';
 
@@ -32,7 +32,7 @@ export function DayQuestion({ date, onAnswer }: DayQuestionProps): ReactElement 
           className="flex-1"
         />
       </View>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="outline"
           size="small"
@@ -40,7 +40,7 @@ export function DayQuestion({ date, onAnswer }: DayQuestionProps): ReactElement 
           icon={DAY_STATE_STYLES.essentials.icon}
           iconColor="essentials"
           onPress={() => onAnswer('essentials')}
-          className="flex-1"
+          className="min-w-[42%] grow"
         />
         {canFreeze && (
           <Button
@@ -50,7 +50,7 @@ export function DayQuestion({ date, onAnswer }: DayQuestionProps): ReactElement 
             icon={DAY_STATE_STYLES.frozen.icon}
             iconColor="frozen"
             onPress={() => onAnswer('frozen')}
-            className="flex-1"
+            className="min-w-[42%] grow"
           />
         )}
       </View>

@@ -5,7 +5,7 @@ import { Sheet } from '../../components/sheet';
 import { SummaryRow } from '../../components/summary-row';
 import type { RouteProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { CategoryChips } from './category-chips';
 import { useDayActions } from './useDayActions';
 

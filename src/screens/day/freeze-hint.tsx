@@ -6,7 +6,7 @@ import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import type { FreezeViolation } from '../../models/dayRules';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { type DateKey, getMonthKey } from '../../utils/dateKey';
 import { VIOLATION_MESSAGES } from './dayText';
 

@@ -9,7 +9,9 @@ import {
   markDatesKept,
   saveDayRecord,
 } from '../../store/days/dayThunks';
-import { useAppDispatch } from '../../store/hooks';
+import { selectToday } from '../../store/device/deviceSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import type { DateKey } from '../../utils/dateKey';
 import { formatCount } from '../../utils/formatCount';
 import { STATE_PHRASES, VIOLATION_MESSAGES } from './dayText';
@@ -28,6 +30,8 @@ export function useDayActions(): DayActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { system } = useServices();
+  const { formatDate } = useAppSelector(selectFormatters);
+  const today = useAppSelector(selectToday);
 
   function reportResult(result: DayResult, successMessage: string): boolean {
     if (result.ok) {
@@ -42,7 +46,11 @@ export function useDayActions(): DayActions {
   }
 
   function saveDay(change: DayChange): boolean {
-    return reportResult(dispatch(saveDayRecord(change)), `Saved as ${STATE_PHRASES[change.state]}`);
+    const subject = change.date === today ? 'Saved' : `${formatDate(change.date, 'short')} saved`;
+    return reportResult(
+      dispatch(saveDayRecord(change)),
+      `${subject} as ${STATE_PHRASES[change.state]}`,
+    );
   }
 
   return {

@@ -6,7 +6,7 @@ import { COMPACT_FONT_SCALE, Text } from '../../components/text';
 import { selectGetDayStatus } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { type DateKey, listWeekdays } from '../../utils/dateKey';
 import { useOpenDayEditor } from './useOpenDayEditor';
 

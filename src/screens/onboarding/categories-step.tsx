@@ -17,7 +17,7 @@ export function CategoriesStep(): ReactElement {
       tone="essentials"
       icon="home-outline"
       title="What is essential?"
-      message="Spending on these never breaks your run. Tap one to make it your own."
+      message="Spending on these never breaks your run. Tap one to rename it."
     >
       <ListGroup footer="You can change these later in Settings.">
         {categories.map(({ id, name }) => (

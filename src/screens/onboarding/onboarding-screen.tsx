@@ -11,7 +11,7 @@ import { Screen, ScrollContent } from '../../components/screen';
 import { useBackHandler } from '../../components/useBackHandler';
 import type { RouteProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
-import { setReminderEnabled } from '../../store/notifications/notificationThunks';
+import { setReminderEnabled } from '../../store/notifications/permissionThunks';
 import { completeOnboarding } from '../../store/settings/settingsSlice';
 import { ReminderTimeRow } from '../settings/reminder-time-row';
 import { CategoriesStep } from './categories-step';

@@ -3,23 +3,27 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/card';
 import { Dial } from '../../components/dial';
-import { Headline } from '../../components/empty-state';
+import { Headline } from '../../components/headline';
 import { Icon } from '../../components/icon';
 import { SummaryRow } from '../../components/summary-row';
 import { useDialSize } from '../../components/useDialSize';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 
 const MAX_DIAL_SIZE = 216;
 const RESERVED_HEIGHT = 520;
 
 export function WelcomeStep(): ReactElement {
   const dialSize = useDialSize(MAX_DIAL_SIZE, RESERVED_HEIGHT);
+  const isShortScreen = useIsShortScreen();
   return (
     <View className="grow justify-center gap-5">
-      <View className="items-center">
-        <Dial size={dialSize} fraction={0.8} finish="cobalt">
-          <Icon name="checkmark" size={dialSize * 0.38} />
-        </Dial>
-      </View>
+      {!isShortScreen && (
+        <View className="items-center">
+          <Dial size={dialSize} fraction={0.8} finish="cobalt">
+            <Icon name="checkmark" size={dialSize * 0.38} />
+          </Dial>
+        </View>
+      )}
       <Headline
         variant="display"
         title="One question a night"

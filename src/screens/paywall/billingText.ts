@@ -8,12 +8,12 @@ import type { Offer, PlanId } from '../../models/offer';
 import type { BillingOutcome } from '../../store/billing/billingThunks';
 import { selectEntitlement, selectIsPro } from '../../store/billing/entitlementSlice';
 import { selectNow, selectTimeZone } from '../../store/device/deviceSlice';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import type { RootState } from '../../store/types';
 import { toLocalDateTime } from '../../utils/zonedTime';
 
 export const LIMIT_MESSAGES: Record<FreeLimit, string> = {
-  history: `Days older than ${FREE_HISTORY_DAY_COUNT} days are locked on the free plan.`,
+  history: `Days before the last ${FREE_HISTORY_DAY_COUNT} are locked.`,
   freezes: 'The free plan has one freeze a month.',
   categories: `The free plan has ${FREE_CATEGORY_LIMIT} essential categories.`,
   waitItems: `The free plan has ${FREE_WAIT_ITEM_LIMIT} waiting list slots.`,
@@ -51,6 +51,7 @@ export function selectPlanDescription(state: RootState): string {
   if (expiresAt === undefined || expiresAt < selectNow(state)) {
     return planId ? `${planName} · ${planId}` : planName;
   }
+  const renewalText = isTrial ? 'first payment' : 'renews';
   const expiryDate = toLocalDateTime(expiresAt, selectTimeZone(state)).date;
-  return `${planName} · ${willRenew ? 'renews' : 'until'} ${selectFormatters(state).formatDate(expiryDate, 'long')}`;
+  return `${planName} · ${willRenew ? renewalText : 'until'} ${selectFormatters(state).formatDate(expiryDate, 'long')}`;
 }

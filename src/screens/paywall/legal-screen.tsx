@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '../../components/card';
-import { ScrollContent, StackScreen } from '../../components/screen';
+import { ScrollScreen } from '../../components/screen';
 import { Text } from '../../components/text';
 import type { RouteProps } from '../../navigation/routes';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
@@ -9,17 +9,15 @@ import { LEGAL_DOCUMENTS } from './legalDocuments';
 export function LegalScreen({ route }: RouteProps<'Legal'>): ReactElement {
   const { title, sections } = LEGAL_DOCUMENTS[route.params.documentId];
   return (
-    <StackScreen title={title}>
-      <ScrollContent>
-        {Object.entries(sections).map(([heading, text]) => (
-          <Card key={heading} tabIndex={0} className="gap-1">
-            <Text role="heading" variant="bodyStrong">
-              {heading}
-            </Text>
-            <Text color="muted">{text}</Text>
-          </Card>
-        ))}
-      </ScrollContent>
-    </StackScreen>
+    <ScrollScreen title={title}>
+      {Object.entries(sections).map(([heading, text]) => (
+        <Card key={heading} tabIndex={0} className="gap-1">
+          <Text role="heading" variant="bodyStrong">
+            {heading}
+          </Text>
+          <Text color="muted">{text}</Text>
+        </Card>
+      ))}
+    </ScrollScreen>
   );
 }

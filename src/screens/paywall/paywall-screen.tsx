@@ -9,37 +9,16 @@ import { Notice } from '../../components/notice';
 import { Screen, ScreenHeader, ScrollContent } from '../../components/screen';
 import { SummaryRow } from '../../components/summary-row';
 import { showToast } from '../../components/toast';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import type { RouteProps } from '../../navigation/routes';
 import { selectBillingOperation } from '../../store/billing/billingOperationSlice';
 import { selectIsPro } from '../../store/billing/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
 import { BILLING_MESSAGES, LIMIT_MESSAGES, selectPlanDescription } from './billingText';
 import { PlanPicker } from './plan-picker';
-import { ProBenefits } from './pro-benefits';
-import { type Paywall, usePaywall } from './usePaywall';
-
-/** Shows the latest store outcome, or else the limit that opened the Paywall. */
-function PaywallNotice({
-  outcome,
-  retryLastOperation,
-  limitMessage,
-}: Paywall & { limitMessage?: string }): ReactElement | null {
-  const outcomeMessage = outcome && BILLING_MESSAGES[outcome];
-  const message = outcomeMessage ?? limitMessage;
-  if (!message) return null;
-
-  const canRetry = outcome === 'unreachable' || outcome === 'timeout';
-  return (
-    <View className="px-4 pb-2">
-      <Notice
-        message={message}
-        isWarning={outcomeMessage !== undefined}
-        icon={outcomeMessage ? undefined : 'lock-closed-outline'}
-        action={canRetry ? { label: 'Retry', onPress: retryLastOperation } : undefined}
-      />
-    </View>
-  );
-}
+import { ProBenefits, ProHeading } from './pro-benefits';
+import { PurchaseAction } from './purchase-action';
+import { usePaywall } from './usePaywall';
 
 export function PaywallScreen({
   navigation,
@@ -48,6 +27,8 @@ export function PaywallScreen({
   const isPro = useAppSelector(selectIsPro);
   const planDescription = useAppSelector(selectPlanDescription);
   const operation = useAppSelector(selectBillingOperation);
+  const isShortScreen = useIsShortScreen();
+  const limit = isPro ? undefined : params?.limit;
   const paywall = usePaywall(handleUnlocked);
 
   function resumeBlockedAction(): void {
@@ -78,22 +59,28 @@ export function PaywallScreen({
           )
         }
       />
-      {!isPro && (
-        <PaywallNotice {...paywall} limitMessage={params && LIMIT_MESSAGES[params.limit]} />
-      )}
       <ScrollContent>
-        <ProBenefits />
+        {limit && <Notice icon="lock-closed-outline" message={LIMIT_MESSAGES[limit]} />}
+        <View className="grow justify-center gap-2.5">
+          <ProHeading hasDial={!isShortScreen && !(limit && paywall.outcome)} />
+          {!isShortScreen && <ProBenefits />}
+        </View>
         {isPro ? (
-          <>
-            <Card>
-              <SummaryRow tone="kept" title="You have Pro. Thank you." subtitle={planDescription} />
-            </Card>
-            <Button label="Continue" onPress={resumeBlockedAction} />
-          </>
+          <Card>
+            <SummaryRow tone="kept" title="You have Pro. Thank you." subtitle={planDescription} />
+          </Card>
         ) : (
           <PlanPicker {...paywall} />
         )}
-        <View className="-mb-4 -mt-3 flex-row justify-center gap-2">
+        {isShortScreen && <ProBenefits />}
+      </ScrollContent>
+      <View className="px-4">
+        {isPro ? (
+          <Button label="Continue" onPress={resumeBlockedAction} />
+        ) : (
+          <PurchaseAction {...paywall} />
+        )}
+        <View className="flex-row justify-center gap-2">
           <Button
             variant="text"
             size="small"
@@ -107,7 +94,7 @@ export function PaywallScreen({
             onPress={() => navigation.navigate('Legal', { documentId: 'privacy' })}
           />
         </View>
-      </ScrollContent>
+      </View>
     </Screen>
   );
 }

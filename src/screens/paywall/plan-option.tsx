@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { PressableScale } from '../../components/pressable-scale';
+import { TitleLine } from '../../components/summary-row';
 import { Text } from '../../components/text';
 import type { Offer, PlanId } from '../../models/offer';
 import { useColors } from '../../theme/useColors';
@@ -48,10 +49,7 @@ export function PlanOption({
         color={isSelected ? 'accent' : 'muted'}
       />
       <View className="flex-1">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="bodyStrong">{PLAN_LABELS[planId]}</Text>
-          {offer && <Text variant="bodyStrong">{formatRecurringPrice(offer)}</Text>}
-        </View>
+        <TitleLine title={PLAN_LABELS[planId]} value={offer && formatRecurringPrice(offer)} />
         <Text variant="detail" color="muted">
           {trialText}
           {savingPercent !== undefined && (

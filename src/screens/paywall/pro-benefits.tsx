@@ -1,9 +1,9 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Dial } from '../../components/dial';
-import { Headline } from '../../components/empty-state';
+import { Headline } from '../../components/headline';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { DIAL_FINISH_STYLES } from '../../theme/dialFinishes';
@@ -16,13 +16,10 @@ const BENEFITS = [
   { icon: 'color-palette-outline', label: 'Five dial finishes' },
 ] as const;
 
-const MIN_WINDOW_HEIGHT_WITH_DIAL = 780;
-
-export function ProBenefits(): ReactElement {
-  const { height } = useWindowDimensions();
+export function ProHeading({ hasDial }: { hasDial: boolean }): ReactElement {
   return (
-    <View className="grow justify-center gap-2.5">
-      {height >= MIN_WINDOW_HEIGHT_WITH_DIAL && (
+    <>
+      {hasDial && (
         <View className="items-center">
           <Dial size={110} fraction={0.85} finish="brass">
             <Ionicons
@@ -39,14 +36,19 @@ export function ProBenefits(): ReactElement {
         title="Unspent Pro"
         message="Your whole record, and what it shows."
       />
-      <View className="max-w-full gap-2 self-center py-1">
-        {BENEFITS.map(({ icon, label }) => (
-          <View key={label} className="flex-row items-center gap-3">
-            <Icon name={icon} size={20} />
-            <Text className="shrink">{label}</Text>
-          </View>
-        ))}
-      </View>
+    </>
+  );
+}
+
+export function ProBenefits(): ReactElement {
+  return (
+    <View className="max-w-full gap-2 self-center py-1">
+      {BENEFITS.map(({ icon, label }) => (
+        <View key={label} className="flex-row items-center gap-3">
+          <Icon name={icon} size={20} />
+          <Text className="shrink">{label}</Text>
+        </View>
+      ))}
     </View>
   );
 }

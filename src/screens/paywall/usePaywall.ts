@@ -8,25 +8,27 @@ import {
   restorePurchases,
 } from '../../store/billing/billingThunks';
 import { useAppDispatch } from '../../store/hooks';
-import type { AppThunk } from '../../store/types';
 
-type Operation = AppThunk<Promise<BillingOutcome>>;
+type Operation = 'purchase' | 'restore';
 
-export type Paywall = {
+export type PaywallState = {
   /** Undefined while loading, and empty when loading failed. */
   offers: Offer[] | undefined;
   outcome: BillingOutcome | undefined;
+  selectedPlanId: PlanId;
+  selectPlan(planId: PlanId): void;
   reloadOffers(): void;
-  startPurchase(planId: PlanId): void;
+  startPurchase(): void;
   startRestore(): void;
   retryLastOperation(): void;
 };
 
-export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => void): Paywall {
+export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => void): PaywallState {
   const dispatch = useAppDispatch();
   const [offers, setOffers] = useState<Offer[]>();
   const [outcome, setOutcome] = useState<BillingOutcome>();
-  const [lastOperation, setLastOperation] = useState<{ thunk: Operation }>();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
+  const [lastOperation, setLastOperation] = useState<Operation>('restore');
 
   const requestOffers = useCallback(() => {
     void dispatch(loadOffers()).then((result) => {
@@ -39,27 +41,30 @@ export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => vo
   function reloadOffers(): void {
     setOffers(undefined);
     setOutcome(undefined);
-    setLastOperation(undefined);
     requestOffers();
   }
 
-  async function runOperation(thunk: Operation): Promise<void> {
+  async function runOperation(operation: Operation): Promise<void> {
     setOutcome(undefined);
-    const result = await dispatch(thunk);
-    if (result === 'purchased' || result === 'restored') {
-      onUnlocked(result);
-    } else {
-      setOutcome(result);
-      setLastOperation({ thunk });
-    }
+    setLastOperation(operation);
+    const result = await dispatch(
+      operation === 'purchase' ? purchasePlan(selectedPlanId) : restorePurchases(),
+    );
+    if (result === 'purchased' || result === 'restored') onUnlocked(result);
+    else setOutcome(result);
   }
 
   return {
     offers,
     outcome,
+    selectedPlanId,
+    selectPlan(planId) {
+      setSelectedPlanId(planId);
+      if (offers?.length === 0) reloadOffers();
+    },
     reloadOffers,
-    startPurchase: (planId) => runOperation(purchasePlan(planId)),
-    startRestore: () => runOperation(restorePurchases()),
-    retryLastOperation: () => (lastOperation ? runOperation(lastOperation.thunk) : reloadOffers()),
+    startPurchase: () => runOperation('purchase'),
+    startRestore: () => runOperation('restore'),
+    retryLastOperation: () => runOperation(lastOperation),
   };
 }

@@ -94,7 +94,7 @@ export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>): ReactEle
               onPress={() => navigation.navigate('Import', { isBackupOnly: true })}
             />
           )}
-          {storageState.status === 'damaged' && (
+          {(storageState.status === 'damaged' || recordCount > 0) && (
             <ListRow
               icon="play-outline"
               label="Go on with what is readable"

@@ -1,22 +1,29 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '../../components/notice';
+import { hideToast } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectStorageState } from '../../store/storage/storageSlice';
 import { persistState } from '../../store/storage/storageThunks';
 
-/** Takes its own space below every screen until the write succeeds, so it covers no control. */
+/** Takes its own space above every screen until the write succeeds, so it covers no control. */
 export function SaveErrorBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const hasSaveError = useAppSelector((state) => selectStorageState(state).hasSaveError);
+
+  // The toast of the failed change would say that it was saved.
+  useEffect(() => {
+    if (hasSaveError) hideToast();
+  }, [hasSaveError]);
+
   if (!hasSaveError) return null;
   return (
     <View
-      className="bg-card p-2"
-      style={{ marginTop: -insets.bottom, paddingBottom: Math.max(insets.bottom, 8) }}
+      className="z-10 bg-background px-4"
+      style={{ paddingTop: insets.top + 4, marginBottom: -insets.top }}
     >
       <Notice
         isWarning

@@ -7,12 +7,11 @@ import { TextField } from '../../components/text-field';
 import { showToast } from '../../components/toast';
 import { type EssentialCategory, essentialCategorySchema } from '../../models/category';
 import type { RouteProps } from '../../navigation/routes';
-import { selectCategory } from '../../store/categories/categoriesSlice';
+import { categorySaved, selectCategory } from '../../store/categories/categoriesSlice';
 import {
   addCategory,
   archiveCategory,
   renameCategory,
-  restoreCategory,
 } from '../../store/categories/categoryThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
@@ -43,7 +42,7 @@ export function CategoryEditorSheet({
 
   function handleArchive(activeCategory: EssentialCategory): boolean {
     dispatch(archiveCategory(activeCategory));
-    showToast('Category archived', () => dispatch(restoreCategory(activeCategory)));
+    showToast('Category archived', () => dispatch(categorySaved(activeCategory)));
     return true;
   }
 

@@ -16,6 +16,7 @@ import { useColors } from '../../theme/useColors';
 import currencyNames from './currencyNames.json';
 
 const CURRENCY_NAMES: Partial<Record<string, string>> = currencyNames;
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD'];
 
 type CurrencyRowProps = { code: string; isSelected: boolean; onPress(): void };
 
@@ -44,9 +45,10 @@ export function CurrencyScreen({ navigation }: RouteProps<'Currency'>): ReactEle
   const currency = useAppSelector(selectCurrency);
   const region = useAppSelector(selectRegion);
   const [query, setQuery] = useState('');
-  const codes = [...new Set([currency, region.currency, ...Object.keys(CURRENCY_NAMES)])].filter(
-    (code) =>
-      `${code} ${CURRENCY_NAMES[code] ?? ''}`.toLowerCase().includes(query.trim().toLowerCase()),
+  const codes = [
+    ...new Set([currency, region.currency, ...COMMON_CURRENCIES, ...Object.keys(CURRENCY_NAMES)]),
+  ].filter((code) =>
+    `${code} ${CURRENCY_NAMES[code] ?? ''}`.toLowerCase().includes(query.trim().toLowerCase()),
   );
 
   function chooseCurrency(code: string): void {

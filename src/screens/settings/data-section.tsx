@@ -5,12 +5,13 @@ import { ListGroup, ListRow } from '../../components/list-group';
 import { selectRecordCount } from '../../store/days/daySelectors';
 import { selectTimeZone } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters, selectSettings } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
+import { selectSettings } from '../../store/settings/settingsSlice';
 import { selectStorageState } from '../../store/storage/storageSlice';
-import { exportBackup, exportCsv, exportRawData } from '../../store/transfer/exportThunks';
+import { exportCsv, exportRawData } from '../../store/transfer/exportThunks';
 import { formatCount } from '../../utils/formatCount';
 import { toLocalDateTime } from '../../utils/zonedTime';
-import { useFileExport } from '../transfer/useFileExport';
+import { useBackupExport, useFileExport } from '../transfer/useFileExport';
 
 export function DataSection(): ReactElement {
   const navigation = useNavigation();
@@ -20,7 +21,7 @@ export function DataSection(): ReactElement {
   const { lastBackupAt } = useAppSelector(selectSettings);
   const { hasRecoveryValues } = useAppSelector(selectStorageState);
   const csvExport = useFileExport(exportCsv);
-  const backupExport = useFileExport(exportBackup);
+  const backupExport = useBackupExport();
   const rawExport = useFileExport(exportRawData);
   return (
     <ListGroup

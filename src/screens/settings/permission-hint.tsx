@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/notice';
 import { selectNotificationPermission } from '../../store/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { enableNotifications } from '../../store/notifications/notificationThunks';
+import { enableNotifications } from '../../store/notifications/permissionThunks';
 import { selectSettings } from '../../store/settings/settingsSlice';
 
 /** Shows `message` while notifications are not permitted. */

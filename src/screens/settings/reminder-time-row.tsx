@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { ControlRow } from '../../components/list-group';
 import { useServices } from '../../services/servicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  selectFormatters,
-  selectSettings,
-  settingsChanged,
-} from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
+import { selectSettings, settingsChanged } from '../../store/settings/settingsSlice';
 
 export function ReminderTimeRow(): ReactElement {
   const dispatch = useAppDispatch();

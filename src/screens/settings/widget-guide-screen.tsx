@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { ListGroup } from '../../components/list-group';
-import { ScrollContent, StackScreen } from '../../components/screen';
+import { ScrollScreen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { showToast } from '../../components/toast';
 import { useServices } from '../../services/servicesContext';
@@ -38,39 +38,37 @@ export function WidgetGuideScreen(): ReactElement {
   }
 
   return (
-    <StackScreen title="Add a widget">
-      <ScrollContent>
-        <WidgetIllustrations />
-        <Text variant="detail" color="muted" className="px-1">
-          Tap No or Yes on the widget and the day is recorded, without opening the app. Every widget
-          is free.
-        </Text>
-        {widgets.requestPin && (
-          <View className="flex-row gap-2.5">
-            <Button
-              variant="secondary"
-              label="Add small"
-              onPress={() => pinWidget('small')}
-              className="flex-1"
-            />
-            <Button label="Add medium" onPress={() => pinWidget('medium')} className="flex-1" />
-          </View>
-        )}
-        {Object.entries(guides).map(([title, steps]) => (
-          <ListGroup key={title} title={title}>
-            {steps.map((step, index) => (
-              <View key={step} className="flex-row items-center gap-3 px-4 py-3">
-                <View className="h-7 w-7 items-center justify-center rounded-full bg-kept-fill">
-                  <Text variant="detailStrong" color="kept" allowFontScaling={false}>
-                    {index + 1}
-                  </Text>
-                </View>
-                <Text className="flex-1">{step}</Text>
+    <ScrollScreen title="Add a widget">
+      <WidgetIllustrations />
+      <Text variant="detail" color="muted" className="px-1">
+        Tap No or Yes on the widget and the day is recorded, without opening the app. Every widget
+        is free.
+      </Text>
+      {widgets.requestPin && (
+        <View className="flex-row gap-2.5">
+          <Button
+            variant="secondary"
+            label="Add small"
+            onPress={() => pinWidget('small')}
+            className="flex-1"
+          />
+          <Button label="Add medium" onPress={() => pinWidget('medium')} className="flex-1" />
+        </View>
+      )}
+      {Object.entries(guides).map(([title, steps]) => (
+        <ListGroup key={title} title={title}>
+          {steps.map((step, index) => (
+            <View key={step} className="flex-row items-center gap-3 px-4 py-3">
+              <View className="h-7 w-7 items-center justify-center rounded-full bg-kept-fill">
+                <Text variant="detailStrong" color="kept" allowFontScaling={false}>
+                  {index + 1}
+                </Text>
               </View>
-            ))}
-          </ListGroup>
-        ))}
-      </ScrollContent>
-    </StackScreen>
+              <Text className="flex-1">{step}</Text>
+            </View>
+          ))}
+        </ListGroup>
+      ))}
+    </ScrollScreen>
   );
 }

@@ -4,20 +4,25 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { IconTile } from '../../components/icon-tile';
 import { Text } from '../../components/text';
-import { countNoSpendDays, countStates, type DayRecord } from '../../models/dayRecord';
+import { countNoSpendDays, type DayRecord } from '../../models/dayRecord';
+import { selectIsPro } from '../../store/billing/entitlementSlice';
 import { selectCategories } from '../../store/categories/categoriesSlice';
 import {
   selectCanFreezeDate,
+  selectHistoryStartDate,
   selectStreakSummary,
   selectVisibleRecords,
 } from '../../store/days/daySelectors';
+import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import type { RootState } from '../../store/types';
 import {
+  countDaysBetween,
   DAYS_PER_WEEK,
-  getDayOfMonth,
+  getLaterDate,
   getMonthKey,
+  getMonthRange,
   getWeekday,
   listDates,
   shiftDate,
@@ -38,16 +43,16 @@ function selectSubtitle(state: RootState, record: DayRecord): string {
       return categories.map(({ name }) => name).join(', ') || 'Essentials never break a run.';
     }
     case 'frozen':
-      return 'Your run carries on.';
+      return selectIsPro(state)
+        ? 'Your run carries on.'
+        : 'Your run carries on. That was this month’s freeze.';
     case 'spent': {
-      const monthRecords = selectVisibleRecords(
-        state,
-        `${getMonthKey(record.date)}-01`,
-        record.date,
-      );
-      const noSpendDayCount = countNoSpendDays(countStates(monthRecords));
+      const { startDate: monthStartDate } = getMonthRange(getMonthKey(record.date));
+      const startDate = getLaterDate(monthStartDate, selectHistoryStartDate(state));
+      const monthRecords = selectVisibleRecords(state, startDate, record.date);
+      const noSpendDayCount = countNoSpendDays(monthRecords);
       if (noSpendDayCount === 0) return 'Tomorrow is a fresh start.';
-      return `${noSpendDayCount} of ${getDayOfMonth(record.date)} days this month still stand.`;
+      return `${noSpendDayCount} of ${countDaysBetween(startDate, record.date) + 1} days this month were no-spend.`;
     }
   }
 }
@@ -60,10 +65,12 @@ export function AnswerSummary({
   onEdit(): void;
 }): ReactElement {
   const { date, state, amount, savedAmount } = record;
-  const { formatMoney } = useAppSelector(selectFormatters);
+  const { formatMoney, formatWeekday } = useAppSelector(selectFormatters);
   const subtitle = useAppSelector((rootState) => selectSubtitle(rootState, record));
   const canFreeze = useAppSelector((rootState) => selectCanFreezeDate(rootState, date));
   const { answerDay } = useDayActions();
+  const today = useAppSelector(selectToday);
+  const dayName = date === today ? 'Today' : formatWeekday(getWeekday(date), 'long');
   const weekStartDate = shiftDate(date, 1 - DAYS_PER_WEEK);
   const amountLabel = amount === undefined ? 'Add an amount' : `${formatMoney(amount)} spent`;
   const savedLabel =
@@ -75,7 +82,7 @@ export function AnswerSummary({
         <IconTile tone={state} />
         <View className="flex-1">
           <Text role="heading" variant="title">
-            Today is {STATE_PHRASES[state]}
+            {dayName} is {STATE_PHRASES[state]}
           </Text>
           <Text variant="detail" color="muted">
             {subtitle}

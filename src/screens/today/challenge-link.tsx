@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '../../components/list-group';
-import { selectActiveChallengeProgress } from '../../store/challenges/challengesSlice';
+import { selectCurrentChallengeProgress } from '../../store/challenges/challengesSlice';
 import { useAppSelector } from '../../store/hooks';
-import { formatChallengeDay } from '../progress/challenges/challengeText';
+import { formatChallengePhase } from '../progress/challenges/challengeText';
 
 export function ChallengeLink(): ReactElement | null {
   const navigation = useNavigation();
-  const progress = useAppSelector(selectActiveChallengeProgress);
+  const progress = useAppSelector(selectCurrentChallengeProgress);
   if (!progress) return null;
 
   const { id, name } = progress.challenge;
@@ -17,7 +17,7 @@ export function ChallengeLink(): ReactElement | null {
       <ListRow
         icon="flag-outline"
         label={name}
-        value={formatChallengeDay(progress)}
+        value={formatChallengePhase(progress)}
         onPress={() => navigation.navigate('ChallengeDetail', { id })}
       />
     </ListGroup>

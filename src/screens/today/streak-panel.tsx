@@ -13,28 +13,38 @@ import { DialReadout } from '../../components/dial-readout';
 import { ProgressBar } from '../../components/progress-bar';
 import { Text } from '../../components/text';
 import { calculateMilestoneProgress, getNextMilestone } from '../../models/milestone';
+import type { Streak } from '../../models/streak';
 import {
-  selectDayRecord,
-  selectGapStartDate,
+  selectRecentGap,
   selectRecordCount,
   selectStreakSummary,
-  selectUnansweredYesterday,
+  selectTodayRecord,
+  selectVisibleRecords,
 } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectDialFinish } from '../../store/settings/settingsSlice';
 import type { RootState } from '../../store/types';
-import { describeAchievement, describeBestProgress, describeRepairableStreak } from './streakText';
+import { countDaysBetween } from '../../utils/dateKey';
+import { describeAchievement, describeBestProgress } from './streakText';
 
 const PULSE_SCALE = 1.04;
 
+/** The streak that ends just before the recent gap, unless a later spent day has ended it anyway. */
+function selectRepairableStreak(state: RootState): Streak | undefined {
+  const gap = selectRecentGap(state);
+  if (!gap) return undefined;
+  const laterRecords = selectVisibleRecords(state, gap.endDate, selectToday(state));
+  if (laterRecords.some((record) => record.state === 'spent')) return undefined;
+  const latestStreaks = selectStreakSummary(state).streaks.slice(-2);
+  return latestStreaks.find(({ endDate }) => countDaysBetween(endDate, gap.startDate) === 1);
+}
+
 function selectProgressText(state: RootState): string {
   if (selectRecordCount(state) === 0) return 'Day 0 – answer tonight.';
-  const summary = selectStreakSummary(state);
-  const repairText =
-    selectUnansweredYesterday(state) &&
-    describeRepairableStreak(summary, selectGapStartDate(state));
-  return repairText ?? describeBestProgress(summary);
+  const repairableStreak = selectRepairableStreak(state);
+  if (repairableStreak) return `Catch up to continue your run of ${repairableStreak.dayCount}`;
+  return describeBestProgress(selectStreakSummary(state));
 }
 
 type StreakPanelProps = { dialSize: number; onLongPress(): void };
@@ -42,7 +52,7 @@ type StreakPanelProps = { dialSize: number; onLongPress(): void };
 export function StreakPanel({ dialSize, onLongPress }: StreakPanelProps): ReactElement {
   const summary = useAppSelector(selectStreakSummary);
   const finish = useAppSelector(selectDialFinish);
-  const todayRecord = useAppSelector((state) => selectDayRecord(state, selectToday(state)));
+  const todayRecord = useAppSelector(selectTodayRecord);
   const { currentStreak, bestStreak } = summary;
   const achievement = todayRecord && describeAchievement(summary);
   const progressText = useAppSelector(selectProgressText);

@@ -1,6 +1,5 @@
 import { getNextMilestone, isMilestone } from '../../models/milestone';
 import { getLongestDayCount, type StreakSummary } from '../../models/streak';
-import { type DateKey, shiftDate } from '../../utils/dateKey';
 import { formatCount } from '../../utils/formatCount';
 
 const MILESTONE_NAMES: Partial<Record<number, string>> = {
@@ -30,15 +29,5 @@ export function describeNextMilestone(currentStreak: number): string {
   const milestone = getNextMilestone(currentStreak);
   const remainingCount = milestone - currentStreak;
   if (remainingCount === 1) return `One more makes ${formatMilestone(milestone)}.`;
-  return `${remainingCount} to go until ${formatMilestone(milestone)}.`;
-}
-
-/** Describes the streak that ends just before `gapStartDate`, which answering the gap continues. */
-export function describeRepairableStreak(
-  { streaks }: StreakSummary,
-  gapStartDate: DateKey,
-): string | undefined {
-  const lastAnsweredDate = shiftDate(gapStartDate, -1);
-  const streak = streaks.slice(-2).find(({ endDate }) => endDate === lastAnsweredDate);
-  return streak && `Catch up to continue your run of ${streak.dayCount}`;
+  return `${remainingCount} more days to a run of ${milestone}.`;
 }

@@ -6,15 +6,11 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import type { IconName } from '../../components/icon';
 import { SummaryRow } from '../../components/summary-row';
-import { selectRecordCount } from '../../store/days/daySelectors';
+import { selectTodayRecord } from '../../store/days/daySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/settings/settingsSlice';
-import {
-  dismissBackupPrompt,
-  exportBackup,
-  selectIsBackupDue,
-} from '../../store/transfer/exportThunks';
-import { useFileExport } from '../transfer/useFileExport';
+import { dismissBackupPrompt, selectIsBackupDue } from '../../store/transfer/backupPrompt';
+import { useBackupExport } from '../transfer/useFileExport';
 
 type SuggestionCardProps = {
   icon: IconName;
@@ -42,27 +38,20 @@ function SuggestionCard({
           onPress={onDismiss}
           className="flex-1"
         />
-        <Button
-          variant="secondary"
-          size="small"
-          label={acceptLabel}
-          onPress={onAccept}
-          className="flex-1"
-        />
+        <Button size="small" label={acceptLabel} onPress={onAccept} className="flex-1" />
       </View>
     </Card>
   );
 }
 
-/** Shows at most one dismissible card: the backup prompt, or else the widget hint. */
+/** Shows at most one dismissible card, and only once today is answered. */
 export function Suggestions(): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isBackupDue = useAppSelector(selectIsBackupDue);
-  const isWidgetHintDue = useAppSelector(
-    (state) => selectRecordCount(state) > 0 && !selectSettings(state).isWidgetHintDismissed,
-  );
-  const { startExport } = useFileExport(exportBackup);
+  const { isWidgetHintDismissed, isProLapseNoticeDue } = useAppSelector(selectSettings);
+  const todayRecord = useAppSelector(selectTodayRecord);
+  const { startExport } = useBackupExport();
 
   function dismissWidgetHint(): void {
     dispatch(settingsChanged({ isWidgetHintDismissed: true }));
@@ -73,6 +62,19 @@ export function Suggestions(): ReactElement | null {
     navigation.navigate('WidgetGuide');
   }
 
+  if (!todayRecord) return null;
+  if (isProLapseNoticeDue) {
+    return (
+      <SuggestionCard
+        icon="sparkles-outline"
+        title="Pro has ended"
+        subtitle="Everything you recorded is still here."
+        acceptLabel="See Pro"
+        onAccept={() => navigation.navigate('Paywall')}
+        onDismiss={() => dispatch(settingsChanged({ isProLapseNoticeDue: false }))}
+      />
+    );
+  }
   if (isBackupDue) {
     return (
       <SuggestionCard
@@ -85,7 +87,7 @@ export function Suggestions(): ReactElement | null {
       />
     );
   }
-  if (!isWidgetHintDue) return null;
+  if (isWidgetHintDismissed || todayRecord.source === 'widget') return null;
   return (
     <SuggestionCard
       icon="apps-outline"

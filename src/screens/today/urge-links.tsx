@@ -69,7 +69,7 @@ export function UrgeLinks(): ReactElement {
   const questionCount = useAppSelector(selectChecklist).length;
   const openCount = useAppSelector(selectOpenWaitItems).length;
   const readyCount = useAppSelector(selectReadyItemCount);
-  const waitingDetail = openCount > 0 ? formatCount(openCount, 'item') : '24 hours';
+  const waitingDetail = openCount > 0 ? formatCount(openCount, 'item') : 'Nothing yet';
   return (
     <View className="flex-row gap-2.5">
       <TimerLink />

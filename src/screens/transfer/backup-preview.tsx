@@ -10,7 +10,8 @@ import { Text } from '../../components/text';
 import { type AppDataSummary, type Backup, summarizeAppData } from '../../models/backup';
 import { selectTimeZone } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters, selectIsOnboarded } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
+import { selectIsOnboarded } from '../../store/settings/settingsSlice';
 import { selectAppData, selectIsStorageReady } from '../../store/storage/storageSlice';
 import { formatCount } from '../../utils/formatCount';
 import { toLocalDateTime } from '../../utils/zonedTime';
@@ -51,6 +52,7 @@ export function BackupPreview({ backup, onRestore, onCancel }: BackupPreviewProp
   const backupSummary = summarizeAppData(backup.data);
   const requestConfirmation = useConfirmDialog();
   const createdDate = formatDate(toLocalDateTime(backup.createdAt, timeZone).date, 'long');
+  const hasCurrentData = isOnboarded || currentSummary.dayCount > 0;
 
   async function confirmRestore(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -69,13 +71,17 @@ export function BackupPreview({ backup, onRestore, onCancel }: BackupPreviewProp
           <Notice message="The data that can’t be read stays on this phone, set aside." />
         )}
         <DataSummary title={`In the backup from ${createdDate}`} summary={backupSummary} />
-        {(isOnboarded || currentSummary.dayCount > 0) && (
+        {hasCurrentData && (
           <DataSummary title="On this phone, to be replaced" summary={currentSummary} />
         )}
       </ScrollContent>
       <ActionBar>
         <Button variant="secondary" label="Not now" onPress={onCancel} className="flex-1" />
-        <Button label="Restore" onPress={confirmRestore} className="flex-1" />
+        <Button
+          label="Restore"
+          onPress={isStorageReady && !hasCurrentData ? onRestore : confirmRestore}
+          className="flex-1"
+        />
       </ActionBar>
     </>
   );

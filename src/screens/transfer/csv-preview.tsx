@@ -12,8 +12,9 @@ import { SummaryRow } from '../../components/summary-row';
 import { Text } from '../../components/text';
 import type { ImportPlan } from '../../models/importPlan';
 import { selectGetDayStatus } from '../../store/days/daySelectors';
+import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
-import { selectFormatters } from '../../store/settings/settingsSlice';
+import { selectFormatters } from '../../store/settings/formatSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { describePlanRow, type PlanRow } from './csvPreviewRows';
 
@@ -53,6 +54,8 @@ export function CsvPreview({ plan, onImport, onCancel }: CsvPreviewProps): React
     ROW_GROUPS.find(({ field }) => plan[field].length > 0) ?? ROW_GROUPS[0],
   );
   const [overwriteConflicts, setOverwriteConflicts] = useState(false);
+  const today = useAppSelector(selectToday);
+  const futureRow = plan.newRows.find(({ row }) => row.date > today);
   const conflictCount = plan.conflictingRows.length;
   const writeCount = plan.newRows.length + (overwriteConflicts ? conflictCount : 0);
 
@@ -60,6 +63,11 @@ export function CsvPreview({ plan, onImport, onCancel }: CsvPreviewProps): React
     <View className="gap-2 px-4 pb-3">
       {plan.ignoredColumnNames.length > 0 && (
         <Notice message={`These columns aren’t imported: ${plan.ignoredColumnNames.join(', ')}.`} />
+      )}
+      {futureRow && (
+        <Notice
+          message={`Line ${futureRow.lineNumber} is dated after today. Such days count once their date arrives.`}
+        />
       )}
       {conflictCount > 0 && (
         <ListGroup

@@ -11,9 +11,8 @@ import { showToast } from '../../components/toast';
 import { selectRecordCount } from '../../store/days/daySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteAllData, type DeletionOutcome } from '../../store/transfer/deleteAllData';
-import { exportBackup } from '../../store/transfer/exportThunks';
 import { formatCount } from '../../utils/formatCount';
-import { useFileExport } from './useFileExport';
+import { useBackupExport } from './useFileExport';
 
 const formSchema = z.object({
   confirmation: z
@@ -31,7 +30,7 @@ const OUTCOME_MESSAGES: Record<DeletionOutcome, string> = {
 export function DeleteAllDataSheet(): ReactElement {
   const dispatch = useAppDispatch();
   const recordCount = useAppSelector(selectRecordCount);
-  const { isExporting, startExport } = useFileExport(exportBackup);
+  const { isExporting, startExport } = useBackupExport();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { confirmation: '' },
     resolver: zodResolver(formSchema),

@@ -1,12 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { EmptyState } from '../../components/empty-state';
-import { Icon } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { ProgressBar } from '../../components/progress-bar';
 import { Screen, ScrollContent, StackScreen } from '../../components/screen';
-import { SummaryCard } from '../../components/summary-row';
-import { Text } from '../../components/text';
 import { showToast } from '../../components/toast';
 import { useBackHandler } from '../../components/useBackHandler';
 import type { RouteProps } from '../../navigation/routes';
@@ -21,6 +18,7 @@ import {
 import type { AppThunk } from '../../store/types';
 import { BackupPreview } from './backup-preview';
 import { CsvPreview } from './csv-preview';
+import { FileChoices } from './file-choices';
 import { WRITE_FAILURE_MESSAGE } from './transferText';
 
 export function ImportScreen({ navigation, route }: RouteProps<'Import'>): ReactElement {
@@ -49,7 +47,7 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>): React
     if (await dispatch(thunk)) {
       showToast(successMessage);
       // From onboarding or recovery, the navigator has been replaced by the main one already.
-      if (!isBackupOnly) navigation.goBack();
+      if (!isBackupOnly && navigation.isFocused()) navigation.goBack();
     } else {
       setProgress(undefined);
       setPreview({ error: WRITE_FAILURE_MESSAGE });
@@ -96,32 +94,14 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>): React
     );
   }
 
-  const chevron = <Icon name="chevron-forward" size={16} color="muted" />;
   return (
     <StackScreen title={isBackupOnly ? 'Restore' : 'Restore or import'}>
       <ScrollContent>
         {preview && <Notice isWarning message={preview.error} />}
-        <SummaryCard
-          tone="kept"
-          icon="archive-outline"
-          title="Restore a backup"
-          subtitle="Choose the .json file that Unspent saved. It replaces everything here."
-          trailing={chevron}
-          onPress={() => chooseFile(previewBackupFile)}
+        <FileChoices
+          onChooseBackup={() => chooseFile(previewBackupFile)}
+          onChooseCsv={isBackupOnly ? undefined : () => chooseFile(previewCsvFile)}
         />
-        {!isBackupOnly && (
-          <SummaryCard
-            tone="essentials"
-            icon="grid-outline"
-            title="Import a CSV file"
-            subtitle="Adds days from an Unspent export, a spreadsheet or Loop Habit Tracker."
-            trailing={chevron}
-            onPress={() => chooseFile(previewCsvFile)}
-          />
-        )}
-        <Text variant="detail" color="muted" className="px-1">
-          You’ll see what the file holds before anything changes.
-        </Text>
       </ScrollContent>
     </StackScreen>
   );

@@ -1,14 +1,4 @@
-import { type DateKey, getWeekday } from '../../utils/dateKey';
-
-const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
+import { type DateKey, getWeekday, WEEKDAY_NAMES } from '../../utils/dateKey';
 
 /** Names the weekday, because a reminder may be read on a later day. */
 export function formatReminderText(date: DateKey): string {

@@ -4,6 +4,7 @@ import { type DataSlices, dataSlicesSchema } from '../../models/appData';
 import { dayRecordSchema } from '../../models/dayRecord';
 import { type Entitlement, entitlementSchema, NO_ENTITLEMENT } from '../../models/entitlement';
 import type { RecordsByYear } from '../../models/recordsByYear';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../models/settings';
 import { parseJson } from '../../utils/parseJson';
 import type { KeyValueStorage } from './keyValueStorage';
 import {
@@ -25,7 +26,8 @@ const activeGenerationSchema = z.object({
 const yearSchema = z.array(dayRecordSchema);
 const sliceSchemas: Partial<Record<string, z.ZodType>> = dataSlicesSchema.shape;
 
-export type DamagedValue = { key: string; name: string; text: string };
+/** `text` is null when the value is missing or could not be read. */
+export type DamagedValue = { key: string; name: string; text: string | null };
 
 export type StoredState = {
   generation: number;
@@ -42,10 +44,30 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** Returns the valid elements of an array that failed validation as a whole. */
-function salvageElements(json: unknown, schema: z.ZodType): unknown {
-  if (!Array.isArray(json)) return undefined;
-  return schema.safeParse(json.filter((element) => schema.safeParse([element]).success)).data;
+function readText(storage: KeyValueStorage, key: string): Promise<string | null> {
+  return storage.getItem(key).catch(() => null);
+}
+
+/** Returns the valid elements of a list, or the valid fields of the settings. */
+function salvageValue(json: unknown, schema: z.ZodType): unknown {
+  const isValid = (value: unknown): boolean => schema.safeParse(value).success;
+  if (Array.isArray(json))
+    return schema.safeParse(json.filter((element) => isValid([element]))).data;
+  if (schema !== settingsSchema || !json) return undefined;
+
+  const validFields = Object.entries(json).filter(([name, value]) =>
+    isValid({ ...DEFAULT_SETTINGS, [name]: value }),
+  );
+  return schema.parse({ ...DEFAULT_SETTINGS, ...Object.fromEntries(validFields) });
+}
+
+/** `widgetInbox` is written last, so a generation that has it is complete. */
+function findLatestCompleteGeneration(dataKeys: DataKey[]): number {
+  const inboxKeys = dataKeys.filter(({ name }) => name === 'widgetInbox');
+  return Math.max(
+    1,
+    ...(inboxKeys.length > 0 ? inboxKeys : dataKeys).map(({ generation }) => generation),
+  );
 }
 
 async function readGeneration(
@@ -59,7 +81,7 @@ async function readGeneration(
     dataKeys.map(async ({ key, name }) => ({
       key,
       name,
-      text: (await storage.getItem(key)) ?? '',
+      text: await readText(storage, key),
     })),
   );
 
@@ -67,11 +89,11 @@ async function readGeneration(
     const isYear = entry.name.startsWith(YEAR_NAME_PREFIX);
     const schema = isYear ? yearSchema : sliceSchemas[entry.name];
     if (!schema) continue;
-    const json = parseJson(entry.text);
+    const json = parseJson(entry.text ?? '');
     const result = schema.safeParse(json);
     if (!result.success) damagedValues.push(entry);
 
-    const value = result.success ? result.data : salvageElements(json, schema);
+    const value = result.success ? result.data : salvageValue(json, schema);
     if (value === undefined) continue;
     if (isYear) recordsByYear[entry.name.slice(YEAR_NAME_PREFIX.length)] = value;
     else slices[entry.name] = value;
@@ -80,7 +102,7 @@ async function readGeneration(
   return { data: { ...slices, recordsByYear } as StoredState['data'], damagedValues };
 }
 
-/** Reads and validates the active generation. It never writes, and rejects if any read fails. */
+/** Reads and validates the active generation. It never writes. */
 export async function readStoredState(storage: KeyValueStorage): Promise<StoredState> {
   const [keys, activeText, entitlementText] = await Promise.all([
     storage.getAllKeys(),
@@ -92,9 +114,8 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
     throw new NewerFormatError(active.formatVersion);
   }
 
-  const dataKeys = parseDataKeys(keys).sort((left, right) => left.generation - right.generation);
-  // Without a valid pointer the oldest generation is used, since a later one may be incomplete.
-  const generation = active?.generation ?? dataKeys[0]?.generation ?? 1;
+  const dataKeys = parseDataKeys(keys);
+  const generation = active?.generation ?? findLatestCompleteGeneration(dataKeys);
   const { data, damagedValues } = await readGeneration(
     storage,
     dataKeys.filter((dataKey) => dataKey.generation === generation),
@@ -114,14 +135,15 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
     // The entitlement is a cache of the store's answer, so an invalid one is fetched again.
     entitlement: entitlementSchema.catch(NO_ENTITLEMENT).parse(parseJson(entitlementText ?? '')),
     damagedValues,
-    hasRecoveryValues: keys.some(isRecoveryKey),
+    hasRecoveryValues:
+      keys.some(isRecoveryKey) || dataKeys.some((dataKey) => dataKey.generation < generation),
   };
 }
 
-/** Returns every stored value of the app without validation, recovery copies included. */
+/** Returns every stored value of the app without validation, recovery copies included. An unreadable one is null. */
 export async function readRawValues(storage: KeyValueStorage): Promise<Record<string, unknown>> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   return Object.fromEntries(
-    await Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])),
+    await Promise.all(keys.map(async (key) => [key, await readText(storage, key)])),
   );
 }

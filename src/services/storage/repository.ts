@@ -11,6 +11,7 @@ import {
   ACTIVE_GENERATION_KEY,
   buildDataKey,
   buildRecoveryKey,
+  type DataKey,
   ENTITLEMENT_KEY,
   isRecoveryKey,
   parseDataKeys,
@@ -76,12 +77,12 @@ export class Repository {
   /** Replaces all data atomically: it writes a new generation and then switches one key. */
   async replaceData(data: AppData, onProgress?: (fraction: number) => void): Promise<void> {
     for (const { key, text } of this.damagedValues) {
-      await this.storage.setItem(buildRecoveryKey(key), text);
+      if (text !== null) await this.storage.setItem(buildRecoveryKey(key), text);
     }
 
-    const previousGeneration = this.generation;
     const dataKeys = parseDataKeys(await this.storage.getAllKeys());
     const generation = Math.max(this.generation ?? 0, ...dataKeys.map((key) => key.generation)) + 1;
+    const supersededKeys = this.listSupersededKeys(dataKeys);
     const entries = listEntries(generation, data);
     await this.writeGeneration(entries, onProgress);
     await this.activateGeneration(generation);
@@ -91,12 +92,8 @@ export class Repository {
       [ENTITLEMENT_KEY, this.storedValues.get(ENTITLEMENT_KEY)],
     ]);
 
-    // Only a generation that was read, and partial ones after it, are known to be superseded.
     // The replacement has succeeded by now, so a failed removal costs only space.
-    const supersededKeys = dataKeys.filter(
-      (key) => key.generation >= (previousGeneration ?? Infinity),
-    );
-    await this.removeKeys(supersededKeys.map(({ key }) => key)).catch(() => undefined);
+    await this.removeKeys(supersededKeys).catch(() => undefined);
   }
 
   /** Removes every copy of earlier data: inactive generations and recovery values. */
@@ -106,6 +103,18 @@ export class Repository {
       ({ generation }) => generation !== this.generation,
     );
     await this.removeKeys([...inactiveKeys.map(({ key }) => key), ...keys.filter(isRecoveryKey)]);
+  }
+
+  /** Lists the loaded generation and any partial one after it, or nothing if the load was in doubt. */
+  private listSupersededKeys(dataKeys: DataKey[]): string[] {
+    const loadedGeneration = this.generation;
+    const isInDoubt = this.damagedValues.some(
+      ({ key, text }) => text === null || key === ACTIVE_GENERATION_KEY,
+    );
+    if (loadedGeneration === undefined || isInDoubt) return [];
+    return dataKeys
+      .filter(({ generation }) => generation >= loadedGeneration)
+      .map(({ key }) => key);
   }
 
   private async writeGeneration(

@@ -5,6 +5,7 @@ import {
   BillingError,
   type BillingErrorCode,
 } from '../../services/billing/billingService';
+import { settingsChanged } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 import {
   type BillingOperation,
@@ -34,7 +35,11 @@ function cacheEntitlement(
   return (dispatch, getState, { clock }) => {
     const cached = selectEntitlement(getState());
     const options = { now: clock.getNow(), isRestore };
-    dispatch(entitlementChanged(applyStoreEntitlement(cached, storeEntitlement, options)));
+    const entitlement = applyStoreEntitlement(cached, storeEntitlement, options);
+    dispatch(entitlementChanged(entitlement));
+    if (cached.isPro !== entitlement.isPro) {
+      dispatch(settingsChanged({ isProLapseNoticeDue: cached.isPro }));
+    }
   };
 }
 

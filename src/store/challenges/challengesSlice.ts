@@ -2,9 +2,14 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import type { Challenge } from '../../models/challenge';
 import type { ChallengeFields } from '../../models/challengeForm';
-import { calculateChallengeProgress, getChallengePhase } from '../../models/challengeProgress';
+import {
+  calculateChallengeProgress,
+  type ChallengePhase,
+  getChallengeEndDate,
+  getChallengePhase,
+} from '../../models/challengeProgress';
 import { canAddChallenge } from '../../models/limits';
-import { countDaysBetween } from '../../utils/dateKey';
+import { countDaysBetween, shiftDate } from '../../utils/dateKey';
 import type { Result } from '../../utils/result';
 import { upsertById } from '../../utils/upsertById';
 import { appDataLoaded } from '../actions';
@@ -12,6 +17,8 @@ import { selectIsPro } from '../billing/entitlementSlice';
 import { selectHistory } from '../days/daySelectors';
 import { selectToday } from '../device/deviceSlice';
 import type { AppThunk, RootState } from '../types';
+
+const RESULT_DISPLAY_DAY_COUNT = 3;
 
 const challengesSlice = createSlice({
   name: 'challenges',
@@ -41,27 +48,32 @@ export const selectChallengeProgress = createSelector(
     challenges.map((challenge) => calculateChallengeProgress(challenge, history)),
 );
 
-/** When challenges overlap, this is the one that started last. */
-export const selectActiveChallengeProgress = createSelector(
+/** The active challenge that started last, or else one that ended in the last few days. */
+export const selectCurrentChallengeProgress = createSelector(
   [selectChallenges, selectHistory],
   (challenges, history) => {
-    const active = challenges.find(
-      (challenge) => getChallengePhase(challenge, history.today) === 'active',
-    );
-    return active && calculateChallengeProgress(active, history);
+    const filterByPhase = (phase: ChallengePhase): Challenge[] =>
+      challenges.filter((challenge) => getChallengePhase(challenge, history.today) === phase);
+    const minEndDate = shiftDate(history.today, -RESULT_DISPLAY_DAY_COUNT);
+    const current =
+      filterByPhase('active')[0] ??
+      filterByPhase('done').find((challenge) => getChallengeEndDate(challenge) >= minEndDate);
+    return current && calculateChallengeProgress(current, history);
   },
 );
 
 export const selectCanAddChallenge = (state: RootState): boolean =>
   canAddChallenge(selectIsPro(state));
 
-/** Adds a challenge when `challenge` is undefined. Editing stays possible after Pro has lapsed. */
+/** Adds a challenge when `challenge` is undefined. Changing the dates of one counts as adding. */
 export function saveChallenge(
   challenge: Challenge | undefined,
   fields: ChallengeFields,
 ): AppThunk<Result<'challenges'>> {
   return (dispatch, getState, { system }) => {
-    if (!challenge && !selectCanAddChallenge(getState()))
+    const isNewPeriod =
+      challenge?.startDate !== fields.startDate || challenge.lengthDays !== fields.lengthDays;
+    if (isNewPeriod && !selectCanAddChallenge(getState()))
       return { ok: false, reason: 'challenges' };
     dispatch(
       challengeSaved({

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { DayRecord } from '../../models/dayRecord';
-import { canFreezeDate, type DayRuleContext } from '../../models/dayRules';
+import { canFreezeDate, type DayRuleContext, findRecentGap } from '../../models/dayRules';
 import { getDayStatus } from '../../models/dayStatus';
 import type { History } from '../../models/insights';
 import { getFreeWindowStartDate, isDateLocked } from '../../models/limits';
@@ -14,7 +14,7 @@ import {
   type RecordsByYear,
 } from '../../models/recordsByYear';
 import { findStreaks, joinStreaks, summarizeStreaks } from '../../models/streak';
-import { type DateKey, shiftDate } from '../../utils/dateKey';
+import { type DateKey, getEarlierDate, getLaterDate } from '../../utils/dateKey';
 import { selectIsPro } from '../billing/entitlementSlice';
 import { selectTimeOfDay, selectTimeZone, selectToday } from '../device/deviceSlice';
 import { selectOnboardingDate } from '../settings/settingsSlice';
@@ -38,6 +38,9 @@ export const selectDayRuleContext = createSelector(
 
 export const selectCanFreezeDate = (state: RootState, date: DateKey): boolean =>
   canFreezeDate(date, selectDayRuleContext(state));
+
+export const selectIsDateLocked = (state: RootState, date: DateKey): boolean =>
+  isDateLocked(date, selectToday(state), selectIsPro(state));
 
 // Memoised per year, so an answer rescans only the year that it changed.
 const findYearStreaks = weakMapMemoize(findStreaks);
@@ -72,21 +75,18 @@ export const selectUnansweredYesterday = createSelector(
 /** The first date of the user's history: the onboarding date or an earlier record. */
 export const selectHistoryStartDate = createSelector(
   [selectRecordsByYear, selectOnboardingDate],
-  (recordsByYear, onboardingDate) => {
-    const firstRecordDate = findFirstRecordDate(recordsByYear) ?? onboardingDate;
-    return firstRecordDate < onboardingDate ? firstRecordDate : onboardingDate;
-  },
+  (recordsByYear, onboardingDate) =>
+    getEarlierDate(findFirstRecordDate(recordsByYear) ?? onboardingDate, onboardingDate),
 );
 
-/** The first of the consecutive unanswered dates before today, within the free window. */
-export const selectGapStartDate = createSelector(
-  [selectRecordsByYear, selectToday, selectHistoryStartDate],
-  (recordsByYear, today, historyStartDate) => {
-    const windowStartDate = getFreeWindowStartDate(today);
-    const startDate = historyStartDate > windowStartDate ? historyStartDate : windowStartDate;
-    const lastRecord = listRecordsInRange(recordsByYear, startDate, shiftDate(today, -1)).pop();
-    return lastRecord ? shiftDate(lastRecord.date, 1) : startDate;
-  },
+export const selectRecentGap = createSelector(
+  [selectRecordsByYear, selectToday, selectOnboardingDate],
+  (recordsByYear, today, onboardingDate) =>
+    findRecentGap(
+      recordsByYear,
+      today,
+      getLaterDate(onboardingDate, getFreeWindowStartDate(today)),
+    ),
 );
 
 export const selectHistory = createSelector(

@@ -2,7 +2,7 @@ import type { Unsubscribe } from '../../services/system/systemService';
 import { MINUTE_MS } from '../../utils/duration';
 import { appForegrounded } from '../actions';
 import { refreshEntitlement } from '../billing/billingThunks';
-import { refreshNotificationPermission } from '../notifications/notificationThunks';
+import { refreshNotificationPermission } from '../notifications/permissionThunks';
 import type { AppThunk } from '../types';
 import { sampleDevice } from './deviceSlice';
 

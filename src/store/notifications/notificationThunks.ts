@@ -4,42 +4,11 @@ import { planUrgeNotifications } from '../../models/urgeNotifications';
 import type { NotificationResponse } from '../../services/notifications/notificationService';
 import type { Unsubscribe } from '../../services/system/systemService';
 import { listDates, shiftDate } from '../../utils/dateKey';
-import {
-  notificationPermissionChanged,
-  selectNotificationPermission,
-  selectToday,
-} from '../device/deviceSlice';
-import { selectOnboardingDate, selectSettings, settingsChanged } from '../settings/settingsSlice';
+import { selectToday } from '../device/deviceSlice';
+import { selectOnboardingDate, selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 import { selectUrgeSession } from '../urges/urgeSessionSlice';
 import { selectWaitItems } from '../urges/waitItemsSlice';
-
-export function refreshNotificationPermission(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { notifications }) => {
-    dispatch(notificationPermissionChanged(await notifications.getPermissionStatus()));
-  };
-}
-
-function requestNotificationPermission(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { notifications }) => {
-    dispatch(notificationPermissionChanged(await notifications.requestPermission()));
-  };
-}
-
-export function setReminderEnabled(isReminderEnabled: boolean): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    dispatch(settingsChanged({ isReminderEnabled }));
-    if (isReminderEnabled) await dispatch(requestNotificationPermission());
-  };
-}
-
-/** Prompts for permission, or opens the system settings once the prompt has been refused. */
-export function enableNotifications(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { system }) =>
-    selectNotificationPermission(getState()) === 'denied'
-      ? system.openAppSettings()
-      : dispatch(requestNotificationPermission());
-}
 
 export function watchNotificationResponses(
   listener: (response: NotificationResponse) => void,

@@ -1,6 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { AmountFormat } from '../../models/amount';
 import { canUseDialFinish } from '../../models/limits';
 import {
   DEFAULT_SETTINGS,
@@ -8,12 +7,11 @@ import {
   FREE_DIAL_FINISH,
   type Settings,
 } from '../../models/settings';
-import { type DateKey, getYearKey } from '../../utils/dateKey';
-import { createFormatters, getFractionDigitCount } from '../../utils/formatters';
+import { type DateKey, getEarlierDate } from '../../utils/dateKey';
 import type { Result } from '../../utils/result';
 import { appDataLoaded } from '../actions';
 import { selectIsPro } from '../billing/entitlementSlice';
-import { selectRegion, selectToday } from '../device/deviceSlice';
+import { selectToday } from '../device/deviceSlice';
 import type { AppThunk, RootState } from '../types';
 
 const settingsSlice = createSlice({
@@ -34,27 +32,18 @@ export const { settingsChanged } = settingsSlice.actions;
 export const selectSettings = (state: RootState): Settings => state.settings;
 export const selectCurrency = (state: RootState): string => state.settings.currency;
 export const selectIsOnboarded = (state: RootState): boolean => state.settings.onboarded;
-export const selectOnboardingDate = (state: RootState): DateKey =>
-  state.settings.onboardingDate ?? selectToday(state);
+
+/** At most today, in case the clock was ahead during onboarding. */
+export function selectOnboardingDate(state: RootState): DateKey {
+  const today = selectToday(state);
+  return getEarlierDate(state.settings.onboardingDate ?? today, today);
+}
 
 /** The finish to draw. The stored choice is retained while Pro has lapsed. */
 export function selectDialFinish(state: RootState): DialFinish {
   const { dialFinish } = state.settings;
   return canUseDialFinish(dialFinish, selectIsPro(state)) ? dialFinish : FREE_DIAL_FINISH;
 }
-
-export const selectFormatters = createSelector(
-  [selectRegion, selectCurrency, (state: RootState) => getYearKey(selectToday(state))],
-  createFormatters,
-);
-
-export const selectAmountFormat = createSelector(
-  [selectRegion, selectCurrency],
-  ({ decimalSeparator }, currency): AmountFormat => ({
-    decimalSeparator,
-    fractionDigitCount: getFractionDigitCount(currency),
-  }),
-);
 
 export function completeOnboarding(): AppThunk {
   return (dispatch, getState) => {

@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createStructuredSelector } from 'reselect';
 
 import type { AppData } from '../../models/appData';
 import type { RootState } from '../types';
@@ -39,34 +40,14 @@ export const { storageStateChanged, saveFailed } = storageSlice.actions;
 export const selectStorageState = (state: RootState): StorageState => state.storage;
 export const selectIsStorageReady = (state: RootState): boolean => state.storage.status === 'ready';
 
-export const selectAppData = createSelector(
-  [
-    (state: RootState) => state.categories,
-    (state: RootState) => state.checklist,
-    (state: RootState) => state.waitItems,
-    (state: RootState) => state.urgeSession,
-    (state: RootState) => state.challenges,
-    (state: RootState) => state.settings,
-    (state: RootState) => state.widgetInbox,
-    (state: RootState) => state.recordsByYear,
-  ],
-  (
-    categories,
-    checklist,
-    waitItems,
-    urgeSession,
-    challenges,
-    settings,
-    widgetInbox,
-    recordsByYear,
-  ): AppData => ({
-    categories,
-    checklist,
-    waitItems,
-    urgeSession,
-    challenges,
-    settings,
-    widgetInbox,
-    recordsByYear,
-  }),
-);
+export const selectAppData: (state: RootState) => AppData =
+  createStructuredSelector.withTypes<RootState>()({
+    categories: (state) => state.categories,
+    checklist: (state) => state.checklist,
+    waitItems: (state) => state.waitItems,
+    urgeSession: (state) => state.urgeSession,
+    challenges: (state) => state.challenges,
+    settings: (state) => state.settings,
+    widgetInbox: (state) => state.widgetInbox,
+    recordsByYear: (state) => state.recordsByYear,
+  });

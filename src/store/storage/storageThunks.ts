@@ -1,5 +1,5 @@
 import { type AppData, createDefaultAppData } from '../../models/appData';
-import { NewerFormatError } from '../../services/storage/readStorage';
+import { type DamagedValue, NewerFormatError } from '../../services/storage/readStorage';
 import { appDataLoaded } from '../actions';
 import { entitlementChanged, selectEntitlement } from '../billing/entitlementSlice';
 import { sampleDevice } from '../device/deviceSlice';
@@ -10,11 +10,17 @@ import {
   selectIsStorageReady,
   selectStorageState,
   storageStateChanged,
+  type StorageStatus,
 } from './storageSlice';
 
 export function buildDefaultAppData(): AppThunk<AppData> {
   return (_dispatch, _getState, { system }) =>
     createDefaultAppData(system.getRegion().currency, system.generateId);
+}
+
+function getLoadStatus(damagedValues: DamagedValue[]): StorageStatus {
+  if (damagedValues.some(({ text }) => text === null)) return 'unreadable';
+  return damagedValues.length > 0 ? 'damaged' : 'ready';
 }
 
 /** Hydrates the store unless it is hydrated already. Resolves to whether storage is ready. */
@@ -27,7 +33,7 @@ export function loadAppData(): AppThunk<Promise<boolean>> {
         const { data, entitlement, damagedValues, hasRecoveryValues } =
           await repository.loadState();
         const damagedNames = damagedValues.map(({ name }) => name);
-        const status = damagedNames.length > 0 ? 'damaged' : 'ready';
+        const status = getLoadStatus(damagedValues);
         dispatch(entitlementChanged(entitlement));
         dispatch(appDataLoaded({ ...dispatch(buildDefaultAppData()), ...data }));
         dispatch(storageStateChanged({ status, damagedNames, hasRecoveryValues }));
@@ -79,7 +85,7 @@ export function replaceAppData(
         storageStateChanged({
           status: 'ready',
           damagedNames: [],
-          hasRecoveryValues: hasRecoveryValues || status === 'damaged',
+          hasRecoveryValues: hasRecoveryValues || status !== 'ready',
         }),
       );
       return true;

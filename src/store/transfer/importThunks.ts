@@ -12,6 +12,7 @@ import {
 import { applyImportPlan, createImportPlan, type ImportPlan } from '../../models/importPlan';
 import { countRecords } from '../../models/recordsByYear';
 import { selectIsPro } from '../billing/entitlementSlice';
+import { requestNotificationPermission } from '../notifications/permissionThunks';
 import { selectAppData } from '../storage/storageSlice';
 import { replaceAppData } from '../storage/storageThunks';
 import type { AppThunk } from '../types';
@@ -75,10 +76,18 @@ export function restoreBackup(
 ): AppThunk<Promise<boolean>> {
   const settings = {
     ...data.settings,
+    onboarded: true,
     lastBackupAt: createdAt,
     backupPromptRecordCount: countRecords(data.recordsByYear),
   };
-  return replaceAppData(({ widgetInbox }) => ({ ...data, settings, widgetInbox }), onProgress);
+  return async (dispatch) => {
+    const isRestored = await dispatch(
+      replaceAppData(({ widgetInbox }) => ({ ...data, settings, widgetInbox }), onProgress),
+    );
+    // A restore on a new phone skips the onboarding step that asks for permission.
+    if (isRestored && settings.isReminderEnabled) void dispatch(requestNotificationPermission());
+    return isRestored;
+  };
 }
 
 export function importCsv(

@@ -20,7 +20,7 @@ import { importCsv, previewBackupFile, previewCsvFile, restoreBackup } from './i
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-21T20:00Z') }));
 
-async function launchPhone(options: SeedOptions) {
+async function launchSeededStore(options: SeedOptions) {
   const services = createTestServices();
   await seedStorage(services, options);
   const { dispatch } = await launchStore(services);
@@ -64,11 +64,11 @@ it('preserves all six columns through export, Delete all data and import', async
   );
   await fc.assert(
     fc.asyncProperty(nonEmptyDataArbitrary, async (data) => {
-      const phone = await launchPhone({ data });
+      const device = await launchSeededStore({ data });
 
-      await phone.applyFile(previewCsvFile, await phone.exportAndDelete(exportCsv()));
+      await device.applyFile(previewCsvFile, await device.exportAndDelete(exportCsv()));
 
-      expect(listCsvRows(await phone.readDataAfterRestart())).toEqual(listCsvRows(data));
+      expect(listCsvRows(await device.readDataAfterRestart())).toEqual(listCsvRows(data));
     }),
     { seed: 20270123, numRuns: 40 },
   );
@@ -81,11 +81,11 @@ it('preserves everything through backup, Delete all data and restore', async () 
   );
   await fc.assert(
     fc.asyncProperty(idleDataArbitrary, async (data) => {
-      const phone = await launchPhone({ data });
+      const device = await launchSeededStore({ data });
 
-      await phone.applyFile(previewBackupFile, await phone.exportAndDelete(exportBackup()));
+      await device.applyFile(previewBackupFile, await device.exportAndDelete(exportBackup()));
 
-      expect(await phone.readDataAfterRestart()).toEqual({
+      expect(await device.readDataAfterRestart()).toEqual({
         ...data,
         settings: {
           ...data.settings,
@@ -108,11 +108,13 @@ describe.each([
 ])('%s', (_name, previewFile, text) => {
   /** Fails every write from `failingWriteIndex` on, as if the process had been killed there. */
   async function applyWithFailure(failingWriteIndex: number) {
-    const phone = await launchPhone({ records: buildKeptRecords('2026-12-30', '2027-01-02') });
+    const device = await launchSeededStore({
+      records: buildKeptRecords('2026-12-30', '2027-01-02'),
+    });
     let writeCount = 0;
-    phone.storage.shouldFailWrite = () => (writeCount += 1) > failingWriteIndex;
-    const isApplied = await phone.applyFile(previewFile, text);
-    return { isApplied, writeCount, data: await phone.readDataAfterRestart() };
+    device.storage.shouldFailWrite = () => (writeCount += 1) > failingWriteIndex;
+    const isApplied = await device.applyFile(previewFile, text);
+    return { isApplied, writeCount, data: await device.readDataAfterRestart() };
   }
 
   it('leaves all of the old data or all of the new when any write fails', async () => {

@@ -3,9 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { createWidgetSnapshot, type WidgetSnapshot } from '../../models/widgetSnapshot';
 import { selectQuestionDate, selectRecordsByYear, selectStreakSummary } from '../days/daySelectors';
 import { selectToday } from '../device/deviceSlice';
+import { selectFormatters } from '../settings/formatSelectors';
 import {
   selectDialFinish,
-  selectFormatters,
   selectIsOnboarded,
   selectOnboardingDate,
 } from '../settings/settingsSlice';

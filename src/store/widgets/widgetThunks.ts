@@ -2,8 +2,8 @@ import { getReminderId } from '../../models/reminder';
 import { resolveWidgetAnswers, type WidgetAnswer } from '../../models/widgetInbox';
 import type { WidgetSnapshot } from '../../models/widgetSnapshot';
 import type { WidgetTaskCallbacks } from '../../widgets/widgetBridge';
-import { selectRecordsByYear } from '../days/daySelectors';
-import { dayRecordsSaved } from '../days/daysSlice';
+import { selectDayRecord, selectRecordsByYear } from '../days/daySelectors';
+import { dayRecordsDeleted, dayRecordsSaved } from '../days/daysSlice';
 import { selectIsOnboarded } from '../settings/settingsSlice';
 import { selectIsStorageReady } from '../storage/storageSlice';
 import { loadAppData, persistState } from '../storage/storageThunks';
@@ -59,9 +59,15 @@ function saveWidgetAnswer(answer: Omit<WidgetAnswer, 'id'>): AppThunk<Promise<vo
     await dispatch(requireAppData());
     if (!selectIsOnboarded(getState())) return;
 
+    const wasUnanswered = selectDayRecord(getState(), answer.date) === undefined;
     dispatch(applyWidgetAnswers([{ ...answer, id: system.generateId() }]));
     // The listeners do both as well, but Android may end the process once the task resolves.
-    if (await dispatch(persistState())) await notifications.cancel(getReminderId(answer.date));
+    if (await dispatch(persistState())) {
+      await notifications.cancel(getReminderId(answer.date));
+    } else if (wasUnanswered) {
+      // A widget cannot show a save error, so it asks again instead of showing an unsaved answer.
+      dispatch(dayRecordsDeleted([answer.date]));
+    }
   };
 }
 

@@ -5,6 +5,7 @@ import type { AnsweredState } from '../../models/dayRecord';
 import type { WidgetSnapshot } from '../../models/widgetSnapshot';
 import { DARK_COLORS, LIGHT_COLORS } from '../../theme/colors';
 import { DAY_STATE_STYLES } from '../../theme/dayStateStyles';
+import { getWeekday } from '../../utils/dateKey';
 import { RADII } from '../../theme/metrics';
 import { DAY_URL_PREFIX, TODAY_URL } from '../widgetLinks';
 import { WIDGET_TEXT } from '../widgetText';
@@ -33,8 +34,8 @@ type PromptProps = {
   children: ReactNode;
 };
 
-function formatRun({ run }: WidgetSnapshot): string {
-  return `${run} ${WIDGET_TEXT.runUnit}`;
+function formatStreak({ run }: WidgetSnapshot): string {
+  return `${run} ${WIDGET_TEXT.streakUnit}`;
 }
 
 function getColumnWidth({ width, scale }: WidgetTheme): number {
@@ -124,17 +125,19 @@ function SetupWidget({ theme }: { theme: WidgetTheme }): JSX.Element {
 
 function QuestionWidget({ theme, snapshot }: LayoutProps): JSX.Element {
   const { date, questionDate, questionDateLabel } = snapshot;
-  const question = WIDGET_TEXT.questions[questionDate === date ? 'today' : 'yesterday'];
-  const label = `${formatRun(snapshot)}. ${questionDateLabel}. ${question.medium}`;
+  const dayPhrase =
+    questionDate === date ? 'today' : `on ${WIDGET_TEXT.weekdayNames[getWeekday(questionDate)]}`;
+  const question = `${WIDGET_TEXT.questionPrefixes[theme.size]} ${dayPhrase}?`;
+  const label = `${formatStreak(snapshot)}. ${questionDateLabel}. ${question}`;
   const buttons = <AnswerButtons theme={theme} date={questionDate} />;
   return (
     <Card theme={theme} url={TODAY_URL} label={label}>
       {theme.size === 'small' ? (
         <Prompt
           theme={theme}
-          caption={formatRun(snapshot)}
+          caption={formatStreak(snapshot)}
           dateLabel={questionDateLabel}
-          message={question.small}
+          message={question}
         >
           {buttons}
         </Prompt>
@@ -147,7 +150,7 @@ function QuestionWidget({ theme, snapshot }: LayoutProps): JSX.Element {
             fontWeight="400"
             color="muted"
           />
-          <WidgetText theme={theme} text={question.medium} fontSize={15} maxLines={3} />
+          <WidgetText theme={theme} text={question} fontSize={15} maxLines={3} />
           {buttons}
         </BesideDial>
       )}
@@ -201,7 +204,7 @@ function MediumAnswer({ theme, snapshot, state }: AnswerProps): JSX.Element {
 function AnswerWidget(props: AnswerProps): JSX.Element {
   const { theme, snapshot, state } = props;
   const label = [
-    formatRun(snapshot),
+    formatStreak(snapshot),
     snapshot.questionDateLabel,
     WIDGET_TEXT.answered[state].summary,
     WIDGET_TEXT.changeAnswer,

@@ -69,11 +69,11 @@ export function WidgetDial(props: WidgetDialProps): JSX.Element {
           theme={theme}
           text={String(snapshot.run)}
           fontSize={snapshot.run < 1000 ? 84 : 64}
-          fontWeight="300"
+          fontWeight="400"
         />
         <WidgetText
           theme={theme}
-          text={WIDGET_TEXT.runUnit}
+          text={WIDGET_TEXT.streakUnit}
           fontSize={28}
           fontWeight="400"
           color="muted"

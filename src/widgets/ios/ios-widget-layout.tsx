@@ -18,7 +18,7 @@ declare const { buttonStyle, containerBackground, font, foregroundStyle, frame }
 declare const { hidden, lineLimit, minimumScaleFactor, offset, padding }: typeof Modifiers;
 declare const { rotationEffect, shapes, strokeBorder, tint, widgetURL }: typeof Modifiers;
 
-type FontWeight = 'light' | 'regular' | 'medium' | 'semibold';
+type FontWeight = 'regular' | 'medium' | 'semibold';
 type ShapeStyle = Parameters<typeof Modifiers.foregroundStyle>[0];
 type StrokeStyle = NonNullable<Parameters<typeof Modifiers.strokeBorder>[0]['style']>;
 
@@ -60,7 +60,7 @@ export function renderIosWidget(
   // WidgetKit renders future entries early, and the stored entry's date is in the past.
   const displayTime = new Date(Math.max(environment.date.getTime(), Date.now()));
   const snapshot = advanceSnapshot(displayTime, pendingAnswers);
-  const runLabel = `${snapshot.run} ${text.runUnit}`;
+  const streakLabel = `${snapshot.run} ${text.streakUnit}`;
   const finish = isMonochrome
     ? { lightColor: colors.text, deepColor: colors.text }
     : constants.finishes[snapshot.dialFinish];
@@ -108,12 +108,13 @@ export function renderIosWidget(
       .sort()
       .reduce((previous, date) => {
         const isNextDay = Date.parse(date) - Date.parse(previous.date) === constants.dayMs;
-        const run = recentStates[date] === 'spent' ? 0 : (isNextDay ? previous.run : 0) + 1;
-        return { date, run, best: Math.max(previous.best, run) };
+        const currentStreak =
+          recentStates[date] === 'spent' ? 0 : (isNextDay ? previous.currentStreak : 0) + 1;
+        return { date, currentStreak, bestStreak: Math.max(previous.bestStreak, currentStreak) };
       }, checkpoint);
 
     const timeOfDay = `${padNumber(time.getHours())}:${padNumber(time.getMinutes())}`;
-    const isYesterdayOpen =
+    const shouldAskAboutYesterday =
       timeOfDay < constants.questionCutoffTime &&
       yesterday >= onboardingDate &&
       !recentStates[yesterday];
@@ -121,9 +122,9 @@ export function renderIosWidget(
       ...storedSnapshot,
       date: today,
       state: recentStates[today] ?? 'unanswered',
-      run: latest.date >= yesterday ? latest.run : 0,
-      best: latest.best,
-      questionDate: isYesterdayOpen ? yesterday : today,
+      run: latest.date >= yesterday ? latest.currentStreak : 0,
+      best: latest.bestStreak,
+      questionDate: shouldAskAboutYesterday ? yesterday : today,
       recentStates,
     };
   }
@@ -176,12 +177,15 @@ export function renderIosWidget(
     const { state } = snapshot;
     const label = state === 'unanswered' ? text.unanswered : constants.stateStyles[state].label;
     return (
-      <Label title={`${runLabel} · ${label}`} systemImage={constants.stateSymbols[state].circled} />
+      <Label
+        title={`${streakLabel} · ${label}`}
+        systemImage={constants.stateSymbols[state].circled}
+      />
     );
   }
 
   function renderCircular(): JSX.Element {
-    const label = `${runLabel}, ${constants.stateStyles[snapshot.state].label}`;
+    const label = `${streakLabel}, ${constants.stateStyles[snapshot.state].label}`;
     return (
       <ZStack modifiers={createLabelModifiers(label)}>
         {renderArc(26, 5, 1, colors.raised)}
@@ -198,7 +202,11 @@ export function renderIosWidget(
   }
 
   function renderSmallQuestion(): JSX.Element {
-    return renderPrompt(runLabel, getQuestion('small'), renderAnswerButtons(snapshot.questionDate));
+    return renderPrompt(
+      streakLabel,
+      getQuestion('small'),
+      renderAnswerButtons(snapshot.questionDate),
+    );
   }
 
   function renderSmallAnswer(state: AnsweredState): JSX.Element {
@@ -206,7 +214,7 @@ export function renderIosWidget(
     return (
       <VStack
         spacing={8}
-        modifiers={createLabelModifiers(`${runLabel}. ${summary}. ${text.changeAnswer}`)}
+        modifiers={createLabelModifiers(`${streakLabel}. ${summary}. ${text.changeAnswer}`)}
       >
         {renderDial(104, false)}
         {renderState(state, summary, 13, colors[constants.stateStyles[state].color])}
@@ -243,7 +251,9 @@ export function renderIosWidget(
   // Parts.
 
   function getQuestion(size: WidgetSize): string {
-    return text.questions[snapshot.questionDate === snapshot.date ? 'today' : 'yesterday'][size];
+    const weekdayName = text.weekdayNames[new Date(snapshot.questionDate).getUTCDay()];
+    const dayPhrase = snapshot.questionDate === snapshot.date ? 'today' : `on ${weekdayName}`;
+    return `${text.questionPrefixes[size]} ${dayPhrase}?`;
   }
 
   function createLabelModifiers(label: string): Modifiers.ModifierConfig[] {
@@ -433,14 +443,14 @@ export function renderIosWidget(
       endPoint: { x: 0.6, y: 0.85 },
     };
     return (
-      <ZStack modifiers={createLabelModifiers(runLabel)}>
+      <ZStack modifiers={createLabelModifiers(streakLabel)}>
         {renderDisc(diameter, faceGradient)}
         {renderRing(diameter, colors.border, { lineWidth: 0.5 })}
         {renderArc(dial.arcRadius * scale, dial.arcWidth * scale, 1, colors.raised)}
         {snapshot.run > 0 && renderProgress(scale, hasTicks)}
         <VStack spacing={0}>
-          {renderText(String(snapshot.run), numeralSize, 'light', colors.text)}
-          {renderText(text.runUnit, 11, 'regular', colors.muted)}
+          {renderText(String(snapshot.run), numeralSize, 'regular', colors.text)}
+          {renderText(text.streakUnit, 11, 'regular', colors.muted)}
         </VStack>
       </ZStack>
     );

@@ -4,7 +4,7 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { useConfirmDialog } from '../../../components/confirm-dialog';
 import { ListGroup, ListRow } from '../../../components/list-group';
-import { ScrollContent, StackScreen } from '../../../components/screen';
+import { ScrollScreen } from '../../../components/screen';
 import { StatCard } from '../../../components/stat-card';
 import { StateCountsCard } from '../../../components/state-counts-card';
 import { SummaryRow } from '../../../components/summary-row';
@@ -17,7 +17,7 @@ import {
   selectChallengeProgress,
 } from '../../../store/challenges/challengesSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { ChallengeOverview } from './challenge-overview';
 import { describeChallenge, describeChallengeResult } from './challengeText';
 
@@ -64,7 +64,7 @@ export function ChallengeDetailScreen({
   }
 
   return (
-    <StackScreen
+    <ScrollScreen
       title="Challenge"
       trailing={
         <Button
@@ -75,46 +75,38 @@ export function ChallengeDetailScreen({
         />
       }
     >
-      <ScrollContent>
-        {(phase === 'done' || phase === 'abandoned') && (
-          <Card>
-            <SummaryRow
-              tone="essentials"
-              icon="ribbon-outline"
-              title={describeChallengeResult(progress)}
-              subtitle={describeChallenge(progress, formatters)}
-            />
-          </Card>
-        )}
+      {(phase === 'done' || phase === 'abandoned') && (
         <Card>
-          <ChallengeOverview progress={progress} />
-        </Card>
-        {phase !== 'upcoming' && (
-          <>
-            <StateCountsCard counts={stateCounts} />
-            <StatCard
-              value={formatMoney(savings.totalAmount)}
-              label="Estimated savings"
-              detail={`${formatMoney(savings.savedAmount)} saved on these days · ${formatMoney(savings.letGoAmount)} let go`}
-            />
-          </>
-        )}
-        <ListGroup>
-          {phase === 'active' && (
-            <ListRow
-              icon="stop-circle-outline"
-              label="Abandon challenge"
-              onPress={confirmAbandonment}
-            />
-          )}
-          <ListRow
-            icon="trash-outline"
-            label="Delete challenge"
-            isDestructive
-            onPress={confirmDeletion}
+          <SummaryRow
+            {...describeChallengeResult(progress)}
+            subtitle={describeChallenge(progress, formatters)}
           />
-        </ListGroup>
-      </ScrollContent>
-    </StackScreen>
+        </Card>
+      )}
+      <Card>
+        <ChallengeOverview progress={progress} />
+      </Card>
+      {phase !== 'upcoming' && (
+        <>
+          <StateCountsCard counts={stateCounts} />
+          <StatCard
+            value={formatMoney(savings.totalAmount)}
+            label="Estimated savings"
+            detail={`${formatMoney(savings.savedAmount)} saved on these days · ${formatMoney(savings.letGoAmount)} let go`}
+          />
+        </>
+      )}
+      <ListGroup>
+        {phase === 'active' && (
+          <ListRow icon="exit-outline" label="Abandon challenge" onPress={confirmAbandonment} />
+        )}
+        <ListRow
+          icon="trash-outline"
+          label="Delete challenge"
+          isDestructive
+          onPress={confirmDeletion}
+        />
+      </ListGroup>
+    </ScrollScreen>
   );
 }

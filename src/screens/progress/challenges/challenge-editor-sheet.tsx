@@ -23,11 +23,8 @@ import { useServices } from '../../../services/servicesContext';
 import { saveChallenge, selectChallenges } from '../../../store/challenges/challengesSlice';
 import { selectToday } from '../../../store/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import {
-  selectAmountFormat,
-  selectCurrency,
-  selectFormatters,
-} from '../../../store/settings/settingsSlice';
+import { selectAmountFormat, selectFormatters } from '../../../store/settings/formatSelectors';
+import { selectCurrency } from '../../../store/settings/settingsSlice';
 import { getMonthKey } from '../../../utils/dateKey';
 
 const PRESET_LABELS: Record<ChallengePreset, string> = {
@@ -35,6 +32,8 @@ const PRESET_LABELS: Record<ChallengePreset, string> = {
   month: 'This month',
   year: 'A year',
 };
+
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function ChallengeEditorSheet({
   navigation,
@@ -70,9 +69,9 @@ export function ChallengeEditorSheet({
   function applyPreset(preset: ChallengePreset): void {
     const period = getPresetPeriod(preset, today);
     const hasCustomName = !['', ...Object.values(presetNames)].includes(getValues('name'));
-    if (!hasCustomName) setValue('name', presetNames[preset], { shouldValidate: true });
-    setValue('startDate', period.startDate);
-    setValue('lengthDays', String(period.lengthDays), { shouldValidate: true });
+    if (!hasCustomName) setValue('name', presetNames[preset], EDIT_OPTIONS);
+    setValue('startDate', period.startDate, EDIT_OPTIONS);
+    setValue('lengthDays', String(period.lengthDays), EDIT_OPTIONS);
   }
 
   function handleSave(fields: ChallengeFields): boolean {
@@ -103,7 +102,7 @@ export function ChallengeEditorSheet({
           label="Start date"
           value={startDate}
           formattedValue={formatDate(startDate, 'weekdayShort')}
-          onChange={(date) => setValue('startDate', date, { shouldDirty: true })}
+          onChange={(date) => setValue('startDate', date, EDIT_OPTIONS)}
         />
       </PickerRow>
       <TextField control={control} name="lengthDays" label="Length in days" inputMode="numeric" />

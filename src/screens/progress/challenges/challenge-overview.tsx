@@ -5,7 +5,7 @@ import { ProgressBar } from '../../../components/progress-bar';
 import { COMPACT_FONT_SCALE, Text } from '../../../components/text';
 import type { ChallengeProgress } from '../../../models/challengeProgress';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { listDates } from '../../../utils/dateKey';
 import { formatCount } from '../../../utils/formatCount';
 import { StatusGrid } from '../../day/status-grid';
@@ -68,9 +68,11 @@ export function ChallengeOverview({
       ) : (
         <StatusGrid dates={dates} columnCount={COLUMN_COUNT} size="regular" />
       )}
-      {elapsedDayCount > 0 && (
+      {progress.phase === 'active' && (
         <Text variant="detail" color="muted">
-          {noSpendText} · {stateCounts.frozen} frozen · {stateCounts.spent} spent
+          {noSpendText}
+          {stateCounts.frozen > 0 && ` · ${stateCounts.frozen} frozen`}
+          {stateCounts.spent > 0 && ` · ${stateCounts.spent} spent`}
         </Text>
       )}
       {targetNoSpendDays > 0 && (

@@ -1,8 +1,14 @@
+import type { IconName } from '../../../components/icon';
 import type { ChallengeProgress } from '../../../models/challengeProgress';
+import type { DayState } from '../../../models/dayRecord';
 import { formatCount } from '../../../utils/formatCount';
 import type { Formatters } from '../../../utils/formatters';
 
-export function formatChallengeDay({ elapsedDayCount, challenge }: ChallengeProgress): string {
+type ChallengeResult = { tone: DayState; icon: IconName; title: string };
+
+const SUCCESS_TILE = { tone: 'essentials', icon: 'ribbon-outline' } as const;
+
+function formatChallengeDay({ elapsedDayCount, challenge }: ChallengeProgress): string {
   return `Day ${elapsedDayCount} of ${challenge.lengthDays}`;
 }
 
@@ -31,19 +37,23 @@ export function describeChallenge(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** The headline of a challenge that has ended. It never scolds. */
+/** The headline and icon of a challenge that has ended. Only a success gets the ribbon. */
 export function describeChallengeResult({
   challenge,
   phase,
   noSpendDayCount,
   savings,
-}: ChallengeProgress): string {
+}: ChallengeProgress): ChallengeResult {
   const { lengthDays, targetNoSpendDays = 0, targetSaving = 0 } = challenge;
-  if (phase === 'abandoned') return 'The days you kept still count';
   const hasTarget = targetNoSpendDays > 0 || targetSaving > 0;
-  if (hasTarget && noSpendDayCount >= targetNoSpendDays && savings.totalAmount >= targetSaving)
-    return 'You reached your target';
-  return noSpendDayCount === lengthDays
-    ? 'Every day was a no-spend day'
-    : 'This challenge has ended';
+  if (hasTarget && noSpendDayCount >= targetNoSpendDays && savings.totalAmount >= targetSaving) {
+    return { ...SUCCESS_TILE, title: 'You reached your target' };
+  }
+  if (noSpendDayCount === lengthDays)
+    return { ...SUCCESS_TILE, title: 'Every day was a no-spend day' };
+  return {
+    tone: phase === 'done' ? 'kept' : 'unanswered',
+    icon: 'flag-outline',
+    title: 'Every day you kept counts',
+  };
 }

@@ -16,17 +16,13 @@ import {
   selectChallengeProgress,
 } from '../../../store/challenges/challengesSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { ChallengeOverview } from './challenge-overview';
-import { describeChallenge } from './challengeText';
+import { describeChallenge, describeChallengeResult } from './challengeText';
 
 const ACTIVE_CARD_ROW_COUNT = 3;
 
-const PHASE_TILES = {
-  upcoming: { tone: 'frozen', icon: 'flag-outline' },
-  done: { tone: 'essentials', icon: 'ribbon-outline' },
-  abandoned: { tone: 'unanswered', icon: 'flag-outline' },
-} as const;
+const UPCOMING_TILE = { tone: 'frozen', icon: 'flag-outline' } as const;
 
 function ChallengeCard({ progress }: { progress: ChallengeProgress }): ReactElement {
   const navigation = useNavigation();
@@ -37,7 +33,7 @@ function ChallengeCard({ progress }: { progress: ChallengeProgress }): ReactElem
   if (phase !== 'active') {
     return (
       <SummaryCard
-        {...PHASE_TILES[phase]}
+        {...(phase === 'upcoming' ? UPCOMING_TILE : describeChallengeResult(progress))}
         title={challenge.name}
         subtitle={describeChallenge(progress, formatters)}
         onPress={openDetail}

@@ -6,7 +6,7 @@ import { calculateCategorySplit } from '../../../models/categorySplit';
 import type { DayRecord } from '../../../models/dayRecord';
 import { selectCategories } from '../../../store/categories/categoriesSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectAmountFormat, selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectAmountFormat, selectFormatters } from '../../../store/settings/formatSelectors';
 import { formatCount } from '../../../utils/formatCount';
 import { BarRow } from './bar-row';
 import { ChartCard } from './chart-card';
@@ -39,7 +39,7 @@ export function CategorySplitCard({ records }: { records: DayRecord[] }): ReactE
               }
               detail={`${formatMoney(share.amount)} over ${formatCount(share.dayCount, 'essentials day')}`}
               fraction={maxValue > 0 ? share[metric] / maxValue : 0}
-              color="essentials"
+              color="essentialsBar"
             />
           ))}
         </View>

@@ -12,10 +12,12 @@ import { formatRate } from './insightText';
 const MAX_BAR_HEIGHT = 80;
 const MIN_BAR_HEIGHT = 3;
 const MAX_FIXED_COLUMN_COUNT = 7;
+export const SCROLL_COLUMN_COUNT = 6;
+const ESTIMATED_CHART_WIDTH = 334;
 
 const METRICS = {
-  noSpend: { noun: 'no-spend', color: 'keptFill', selectedColor: 'progress' },
-  spent: { noun: 'spent', color: 'spentFill', selectedColor: 'spentBar' },
+  noSpend: { noun: 'no-spend', color: 'progressMuted', selectedColor: 'progress' },
+  spent: { noun: 'spent', color: 'spentBarMuted', selectedColor: 'spentBar' },
 } as const;
 
 type ColumnChartProps<TKey> = {
@@ -33,6 +35,7 @@ export function ColumnChart<TKey extends string | number>(
   const { buckets, metric, defaultKey, formatLabel, formatName } = props;
   const colors = useColors();
   const [tappedKey, setTappedKey] = useState<TKey>();
+  const [chartWidth, setChartWidth] = useState(ESTIMATED_CHART_WIDTH);
   const { noun, color, selectedColor } = METRICS[metric];
   const selectedBucket = buckets.find(({ key }) => key === (tappedKey ?? defaultKey));
   const maxRate = Math.max(...buckets.map(getBucketRate));
@@ -40,7 +43,7 @@ export function ColumnChart<TKey extends string | number>(
 
   function describeBucket({ key, matchCount, answeredCount }: Bucket<TKey>): string {
     if (answeredCount === 0) return `${formatName(key)}: no answered days`;
-    return `${formatName(key)}: ${matchCount} ${noun} of ${formatCount(answeredCount, 'answered day')}`;
+    return `${formatName(key)}: ${noun} on ${matchCount} of ${formatCount(answeredCount, 'answered day')}`;
   }
 
   function renderColumn(bucket: Bucket<TKey>): ReactElement {
@@ -60,11 +63,11 @@ export function ColumnChart<TKey extends string | number>(
         aria-label={describeBucket(bucket)}
         aria-checked={isSelected}
         onPress={() => setTappedKey(bucket.key)}
-        className={clsx(
-          'items-center gap-1 active:opacity-60',
-          isScrollable ? 'w-[50px]' : 'max-w-20 flex-1',
-        )}
-        style={{ paddingTop: maxRate > 0 ? MAX_BAR_HEIGHT - height : 0 }}
+        className={clsx('items-center gap-1 active:opacity-60', !isScrollable && 'max-w-20 flex-1')}
+        style={{
+          width: isScrollable ? chartWidth / SCROLL_COLUMN_COUNT : undefined,
+          paddingTop: maxRate > 0 ? MAX_BAR_HEIGHT - height : 0,
+        }}
       >
         <Text {...textProps}>{formatRate(bucket.answeredCount > 0 ? rate : null)}</Text>
         <Svg width="82%" height={height}>
@@ -84,7 +87,11 @@ export function ColumnChart<TKey extends string | number>(
 
   return (
     <View className="gap-2">
-      <View role="radiogroup" className="-mx-1 flex-row justify-center">
+      <View
+        role="radiogroup"
+        onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+        className="-mx-1 flex-row justify-center"
+      >
         {isScrollable ? (
           <FlatList
             horizontal
@@ -92,6 +99,7 @@ export function ColumnChart<TKey extends string | number>(
             data={[...buckets].reverse()}
             keyExtractor={({ key }) => String(key)}
             renderItem={({ item }) => renderColumn(item)}
+            initialNumToRender={SCROLL_COLUMN_COUNT}
             windowSize={3}
             showsHorizontalScrollIndicator={false}
           />
@@ -101,6 +109,7 @@ export function ColumnChart<TKey extends string | number>(
       </View>
       <Text variant="caption" color="muted" className="text-center">
         {selectedBucket ? describeBucket(selectedBucket) : 'Tap a bar for its counts'}
+        {isScrollable && '\nSwipe the chart to go further back'}
       </Text>
     </View>
   );

@@ -27,7 +27,7 @@ describe('describeWeekdayPattern', () => {
         ]),
         String,
       ),
-    ).toMatch(/too few/);
+    ).toMatch(/No pattern yet/);
   });
 
   it('claims no pattern from two answers per weekday', () => {
@@ -39,7 +39,7 @@ describe('describeWeekdayPattern', () => {
         ]),
         String,
       ),
-    ).toMatch(/too few/);
+    ).toMatch(/No pattern yet/);
   });
 });
 

@@ -24,7 +24,18 @@ export function describeRateChange(
   if (noSpendRate === null || previousNoSpendRate === null) return undefined;
   const change = toPercent(noSpendRate) - toPercent(previousNoSpendRate);
   if (change === 0) return `Same as the ${periodLabel} before`;
-  return `${change > 0 ? 'Up' : 'Down'} ${formatCount(Math.abs(change), 'point')} on the ${periodLabel} before`;
+  return `${change > 0 ? 'Up' : 'Down'} from ${formatRate(previousNoSpendRate)}`;
+}
+
+/** Returns the best period if it is one of the last `visibleCount`, and otherwise the latest. */
+export function findHighlightedKey(
+  buckets: readonly Bucket<string>[],
+  visibleCount: number,
+): string | undefined {
+  const comparison = compareBuckets(buckets, MIN_TREND_DAY_COUNT);
+  const isBestVisible =
+    comparison.outcome === 'maximum' && buckets.slice(-visibleCount).includes(comparison.bucket);
+  return isBestVisible ? comparison.bucket.key : buckets.at(-1)?.key;
 }
 
 export function describeTrend(
@@ -41,7 +52,7 @@ export function describeTrend(
   }
   return comparison.outcome === 'tie'
     ? `No single ${unit} has the highest no-spend rate.`
-    : `Your no-spend rate by ${unit}, with too few days to compare yet.`;
+    : `Your no-spend rate by ${unit}. It’s too early to compare.`;
 }
 
 /** Returns the weekday with the highest share of spent days, if the data supports that claim. */
@@ -60,7 +71,7 @@ export function describeWeekdayPattern(
   if (buckets.every(({ matchCount }) => matchCount === 0)) return 'No spent days in this range.';
   return compareBuckets(buckets, MIN_WEEKDAY_DAY_COUNT).outcome === 'tie'
     ? 'No single weekday stands out for spending.'
-    : 'Spent days by weekday, with too few to show a pattern yet.';
+    : 'Spent days by weekday. No pattern yet.';
 }
 
 export function describeStreaks(streaks: readonly Streak[]): string {
@@ -68,7 +79,7 @@ export function describeStreaks(streaks: readonly Streak[]): string {
   const longest = formatCount(getLongestDayCount(streaks), 'day');
   return streaks.length === 1
     ? `One run, of ${longest}.`
-    : `${streaks.length} runs, the longest of ${longest}.`;
+    : `${streaks.length} runs. The longest was ${longest}.`;
 }
 
 /** `shares` is sorted by `metric`, highest first. */

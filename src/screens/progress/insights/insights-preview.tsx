@@ -9,7 +9,7 @@ import { ScrollContent } from '../../../components/screen';
 import { StatCard } from '../../../components/stat-card';
 import { selectRegion } from '../../../store/device/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { listWeekdays } from '../../../utils/dateKey';
 import { MonthlyTrendCard, WeekdayPatternCard } from './trend-cards';
 

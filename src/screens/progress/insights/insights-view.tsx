@@ -17,7 +17,7 @@ import {
 import { selectHistory } from '../../../store/days/daySelectors';
 import { selectRegion } from '../../../store/device/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { formatCount } from '../../../utils/formatCount';
 import { CategorySplitCard } from './category-split-card';
 import { describeRateChange, formatRate } from './insightText';
@@ -61,7 +61,13 @@ export function InsightsView(): ReactElement {
   return (
     <ScrollContent>
       <View className="-my-1">
-        <ChipGroup name="Range" labels={PERIOD_LABELS} value={period} onChange={setPeriod} />
+        <ChipGroup
+          name="Range"
+          isStretched
+          labels={PERIOD_LABELS}
+          value={period}
+          onChange={setPeriod}
+        />
       </View>
       <View className="flex-row gap-2.5">
         <StatCard

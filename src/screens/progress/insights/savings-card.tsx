@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { countStates } from '../../../models/dayRecord';
 import type { PeriodSummary } from '../../../models/insights';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { formatCount } from '../../../utils/formatCount';
 import { BarRow } from './bar-row';
 import { ChartCard } from './chart-card';
@@ -16,7 +16,7 @@ export function SavingsCard({ summary }: { summary: PeriodSummary }): ReactEleme
   const maxAmount = Math.max(savings.savedAmount, savings.letGoAmount, spentAmount);
   const bars = [
     {
-      label: 'Saved on your days',
+      label: 'Savings you noted',
       amount: savings.savedAmount,
       detail: `Noted on ${formatCount(savedDayCount, 'day')}`,
       color: 'progress',
@@ -28,7 +28,7 @@ export function SavingsCard({ summary }: { summary: PeriodSummary }): ReactEleme
       color: 'progress',
     },
     {
-      label: 'Spent on spent days',
+      label: 'Unnecessary spending',
       amount: spentAmount,
       detail: formatCount(countStates(records).spent, 'spent day'),
       color: 'spentBar',

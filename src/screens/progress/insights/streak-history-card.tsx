@@ -7,7 +7,7 @@ import { listRecordsInRange } from '../../../models/recordsByYear';
 import { getLongestDayCount, type Streak } from '../../../models/streak';
 import { selectRecordsByYear, selectStreakSummary } from '../../../store/days/daySelectors';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import type { DateKey } from '../../../utils/dateKey';
 import { formatCount } from '../../../utils/formatCount';
 import { BarRow } from './bar-row';

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 
 import type { Bucket } from '../../../models/trends';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
-import { getYearKey, type MonthKey } from '../../../utils/dateKey';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
+import { getYearKey, type MonthKey, MONTHS_PER_YEAR } from '../../../utils/dateKey';
 import { ChartCard } from './chart-card';
-import { ColumnChart } from './column-chart';
-import { describeTrend, describeWeekdayPattern, findPeakWeekday } from './insightText';
-
-const MONTHS_PER_YEAR = 12;
+import { ColumnChart, SCROLL_COLUMN_COUNT } from './column-chart';
+import {
+  describeTrend,
+  describeWeekdayPattern,
+  findHighlightedKey,
+  findPeakWeekday,
+} from './insightText';
 
 export function MonthlyTrendCard({ buckets }: { buckets: Bucket<MonthKey>[] }): ReactElement {
   const { formatMonth } = useAppSelector(selectFormatters);
@@ -21,7 +24,7 @@ export function MonthlyTrendCard({ buckets }: { buckets: Bucket<MonthKey>[] }): 
       <ColumnChart
         buckets={buckets}
         metric="noSpend"
-        defaultKey={buckets.at(-1)?.key}
+        defaultKey={findHighlightedKey(buckets, SCROLL_COLUMN_COUNT)}
         formatLabel={formatLabel}
         formatName={formatName}
       />
@@ -35,7 +38,7 @@ export function YearlyTrendCard({ buckets }: { buckets: Bucket<string>[] }): Rea
       <ColumnChart
         buckets={buckets}
         metric="noSpend"
-        defaultKey={buckets.at(-1)?.key}
+        defaultKey={findHighlightedKey(buckets, SCROLL_COLUMN_COUNT)}
         formatLabel={String}
         formatName={String}
       />

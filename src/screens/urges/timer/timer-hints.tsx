@@ -18,7 +18,7 @@ export function TimerHints(): ReactElement {
     return (
       <Notice
         icon="alarm-outline"
-        message="Allow alarms and reminders, or the alert may come late."
+        message="To ring on time, Unspent needs permission for alarms."
         action={{ label: 'Allow', onPress: exactAlarms.openExactAlarmSettings }}
       />
     );

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { ActionBar } from '../../../components/action-bar';
 import { Button } from '../../../components/button';
-import { EmptyState, Headline } from '../../../components/empty-state';
+import { EmptyState } from '../../../components/empty-state';
+import { Headline } from '../../../components/headline';
 import { ListGroup, ListRow } from '../../../components/list-group';
 import { ScrollContent } from '../../../components/screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -30,7 +31,7 @@ const PRIMARY_ACTIONS = {
   cancelled: { label: 'Start', icon: 'play', createThunk: startUrgeTimer },
   running: { label: 'Pause', icon: 'pause', createThunk: pauseUrgeTimer },
   paused: { label: 'Resume', icon: 'play', createThunk: resumeUrgeTimer },
-  done: { label: 'Start again', icon: 'refresh', createThunk: startUrgeTimer },
+  done: { label: 'Done', icon: 'checkmark', createThunk: cancelUrgeTimer },
 } as const;
 
 type TimerViewProps = { onShowChecklist(): void };
@@ -42,7 +43,7 @@ function DoneContent({ onShowChecklist }: TimerViewProps): ReactElement {
     <EmptyState
       icon="checkmark"
       title={DONE_TITLE}
-      message="Nothing is scored, whatever you decide. If it’s still on your mind, these may help."
+      message="Nothing is scored. If it’s still on your mind, these may help."
     >
       <ListGroup>
         <ListRow icon="list-outline" label="Go through the checklist" onPress={onShowChecklist} />
@@ -107,8 +108,8 @@ export function TimerView({ onShowChecklist }: TimerViewProps): ReactElement {
         {status !== 'cancelled' && (
           <Button
             variant="secondary"
-            label={isActive ? 'Cancel' : 'Done'}
-            onPress={() => dispatch(cancelUrgeTimer())}
+            label={isActive ? 'Cancel' : 'Start again'}
+            onPress={() => dispatch(isActive ? cancelUrgeTimer() : startUrgeTimer())}
             className="flex-1"
           />
         )}

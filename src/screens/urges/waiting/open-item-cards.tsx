@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { ProgressBar } from '../../../components/progress-bar';
-import { SummaryRow } from '../../../components/summary-row';
+import { SummaryRow, TitleLine } from '../../../components/summary-row';
 import { Text } from '../../../components/text';
 import { WAIT_DURATION_MS, type WaitItem } from '../../../models/waitItem';
 import { selectNow } from '../../../store/device/deviceSlice';
@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { formatDuration } from '../../../utils/duration';
 import { useCountdown } from '../useCountdown';
 import { useWaitItemActions } from './useWaitItemActions';
-import { ItemPrice, WaitItemCard } from './wait-item-card';
+import { usePriceText, WaitItemCard } from './wait-item-card';
 
 export function ReadyItemCard({ item }: { item: WaitItem }): ReactElement {
   const now = useAppSelector(selectNow);
@@ -40,6 +40,7 @@ export function ReadyItemCard({ item }: { item: WaitItem }): ReactElement {
       />
     </View>
   );
+  const priceText = usePriceText(item);
   return (
     <WaitItemCard item={item} actions={actions}>
       <SummaryRow
@@ -47,7 +48,7 @@ export function ReadyItemCard({ item }: { item: WaitItem }): ReactElement {
         icon="hourglass"
         title={item.name}
         subtitle={`Waited ${formatDuration(now - item.createdAt)}`}
-        trailing={<ItemPrice price={item.price} />}
+        value={priceText}
       />
     </WaitItemCard>
   );
@@ -66,14 +67,10 @@ function WaitCountdown({ dueAt }: Pick<WaitItem, 'dueAt'>): ReactElement {
 }
 
 export function WaitingItemCard({ item }: { item: WaitItem }): ReactElement {
+  const priceText = usePriceText(item);
   return (
     <WaitItemCard item={item}>
-      <View className="flex-row gap-3">
-        <Text variant="bodyStrong" className="flex-1">
-          {item.name}
-        </Text>
-        <ItemPrice price={item.price} />
-      </View>
+      <TitleLine title={item.name} value={priceText} />
       <WaitCountdown dueAt={item.dueAt} />
     </WaitItemCard>
   );

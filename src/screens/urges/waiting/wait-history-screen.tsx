@@ -8,17 +8,18 @@ import { SummaryRow } from '../../../components/summary-row';
 import type { WaitItem } from '../../../models/waitItem';
 import { selectTimeZone } from '../../../store/device/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { selectLetGoSummary, selectResolvedWaitItems } from '../../../store/urges/waitItemsSlice';
 import { formatCount } from '../../../utils/formatCount';
 import { toLocalDateTime } from '../../../utils/zonedTime';
-import { ItemPrice, WaitItemCard } from './wait-item-card';
+import { usePriceText, WaitItemCard } from './wait-item-card';
 
 function ResolvedItemCard({ item }: { item: WaitItem }): ReactElement {
   const { formatDate } = useAppSelector(selectFormatters);
   const timeZone = useAppSelector(selectTimeZone);
   const { date } = toLocalDateTime(item.resolvedAt ?? item.dueAt, timeZone);
   const isLetGo = item.status === 'letGo';
+  const priceText = usePriceText(item);
   return (
     <WaitItemCard item={item}>
       <SummaryRow
@@ -26,7 +27,7 @@ function ResolvedItemCard({ item }: { item: WaitItem }): ReactElement {
         icon={isLetGo ? 'leaf-outline' : undefined}
         title={item.name}
         subtitle={`${isLetGo ? 'Let go' : 'Bought'} · ${formatDate(date, 'short')}`}
-        trailing={<ItemPrice price={item.price} />}
+        value={priceText}
       />
     </WaitItemCard>
   );

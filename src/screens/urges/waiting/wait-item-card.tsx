@@ -9,17 +9,12 @@ import { showToast } from '../../../components/toast';
 import { findWebUrl, type WaitItem } from '../../../models/waitItem';
 import { useServices } from '../../../services/servicesContext';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import { useWaitItemActions } from './useWaitItemActions';
 
-export function ItemPrice({ price }: Pick<WaitItem, 'price'>): ReactElement | null {
+export function usePriceText({ price }: WaitItem): string | undefined {
   const { formatMoney } = useAppSelector(selectFormatters);
-  if (price === undefined) return null;
-  return (
-    <Text variant="bodyStrong" className="max-w-[45%]">
-      {formatMoney(price)}
-    </Text>
-  );
+  return price === undefined ? undefined : formatMoney(price);
 }
 
 function ItemNote({ note }: { note: string }): ReactElement {

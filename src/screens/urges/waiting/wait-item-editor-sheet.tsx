@@ -11,7 +11,8 @@ import { noteSchema } from '../../../models/fieldSchemas';
 import { type WaitItemFields, waitItemSchema } from '../../../models/waitItem';
 import type { RouteProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectAmountFormat, selectCurrency } from '../../../store/settings/settingsSlice';
+import { selectAmountFormat } from '../../../store/settings/formatSelectors';
+import { selectCurrency } from '../../../store/settings/settingsSlice';
 import { saveWaitItem, selectWaitItems } from '../../../store/urges/waitItemsSlice';
 import { useWaitItemActions } from './useWaitItemActions';
 

@@ -13,7 +13,7 @@ import { FREE_WAIT_ITEM_LIMIT } from '../../../models/limits';
 import type { WaitItem } from '../../../models/waitItem';
 import { selectIsPro } from '../../../store/billing/entitlementSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFormatters } from '../../../store/settings/settingsSlice';
+import { selectFormatters } from '../../../store/settings/formatSelectors';
 import {
   selectLetGoSummary,
   selectOpenWaitItems,
@@ -31,12 +31,14 @@ function WaitHistoryLink(): ReactElement | null {
   const { itemCount, totalAmount } = useAppSelector(selectLetGoSummary);
   const resolvedItems = useAppSelector(selectResolvedWaitItems);
   if (resolvedItems.length === 0) return null;
+
+  const letGoText = `${itemCount} let go${totalAmount > 0 ? ` · ${formatMoney(totalAmount)}` : ''}`;
   return (
     <ListGroup>
       <ListRow
         icon="archive-outline"
         label="Past decisions"
-        value={`${itemCount} let go${totalAmount > 0 ? ` · ${formatMoney(totalAmount)}` : ''}`}
+        value={itemCount > 0 ? letGoText : `${resolvedItems.length} bought`}
         onPress={() => navigation.navigate('WaitHistory')}
       />
     </ListGroup>
@@ -48,9 +50,10 @@ export function WaitingView(): ReactElement {
   const readyCount = useAppSelector(selectReadyItemCount);
   const isPro = useAppSelector(selectIsPro);
   const openNewWaitItem = useOpenNewWaitItem();
-  const slotText = isPro
-    ? formatCount(items.length, 'item')
-    : `${items.length} of ${FREE_WAIT_ITEM_LIMIT} slots`;
+  const slotText =
+    isPro || items.length > FREE_WAIT_ITEM_LIMIT
+      ? formatCount(items.length, 'item')
+      : `${items.length} of ${FREE_WAIT_ITEM_LIMIT} slots`;
 
   if (items.length === 0) {
     return (

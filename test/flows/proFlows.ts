@@ -1,11 +1,11 @@
 import type { Preview } from '../preview';
-import type { Tour } from './tour';
+import type { ScreenFlow } from './screenFlow';
 
 async function scrollToHeading(preview: Preview, name: string) {
   await preview.findByRole('heading', name).evaluate((heading) => heading.scrollIntoView());
 }
 
-export const proTours: Record<string, Tour> = {
+export const proFlows: Record<string, ScreenFlow> = {
   async paywall(preview, inspect) {
     await preview.open('free');
     await preview.press('Settings');

@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenFlow } from './screenFlow';
 
-export const urgeTours: Record<string, Tour> = {
+export const urgeFlows: Record<string, ScreenFlow> = {
   async timer(preview, inspect) {
     await preview.open('free');
     await preview.press(/^Timer/);
@@ -54,5 +54,8 @@ export const urgeTours: Record<string, Tour> = {
     await preview.press('Wait 24 hours');
     await preview.setControl('Clock offset', '+1 day');
     await inspect('long-text');
+    for (const name of ['Let go', /^Past decisions/, /^Hand-forged/, 'Delete this item', 'Delete'])
+      await preview.press(name);
+    await inspect('history-empty');
   },
 };

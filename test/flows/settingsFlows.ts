@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenFlow } from './screenFlow';
 
-export const settingsTours: Record<string, Tour> = {
+export const settingsFlows: Record<string, ScreenFlow> = {
   async settings(preview, inspect) {
     await preview.open('pro');
     await preview.press('Settings');
@@ -36,6 +36,11 @@ export const settingsTours: Record<string, Tour> = {
     await preview.fill('Name', 'Prescriptions and the dentist');
     await preview.press('Save');
     await inspect('list');
+    for (let archivedCount = 0; archivedCount < 4; archivedCount += 1) {
+      await preview.press(/^Edit /);
+      await preview.press('Archive this category');
+    }
+    await inspect('empty');
   },
 
   async finishes(preview, inspect) {

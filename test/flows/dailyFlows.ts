@@ -1,6 +1,6 @@
-import type { Tour } from './tour';
+import type { ScreenFlow } from './screenFlow';
 
-export const dailyTours: Record<string, Tour> = {
+export const dailyFlows: Record<string, ScreenFlow> = {
   async onboarding(preview, inspect) {
     await preview.open('fresh');
     await inspect('welcome');
@@ -60,7 +60,7 @@ export const dailyTours: Record<string, Tour> = {
     await inspect('month');
     await preview.press(/January 16/);
     await preview.press('Essentials', 'radio');
-    await preview.press('Transport', 'checkbox');
+    await preview.press('Groceries', 'checkbox');
     await preview.fill('Amount', '62.40');
     await preview.fill('Note', 'Weekly shop. Left the candle on the shelf.');
     await inspect('day-editor');

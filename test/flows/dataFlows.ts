@@ -1,4 +1,4 @@
-import type { Tour } from './tour';
+import type { ScreenFlow } from './screenFlow';
 
 const CSV_TEXT = [
   'Date;State;Amount;Note;Mood',
@@ -8,11 +8,13 @@ const CSV_TEXT = [
   '2025-02-30;kept;;;',
 ].join('\r\n');
 
-export const dataTours: Record<string, Tour> = {
+export const dataFlows: Record<string, ScreenFlow> = {
   async transfer(preview, inspect) {
     await preview.open('free');
     await preview.press('Settings');
     const backupText = await preview.downloadFile(/^Back up/);
+    await inspect('backup-dialog');
+    await preview.press('Yes, it’s saved');
     await preview.press('Restore or import');
     await inspect('choices');
     await preview.chooseFile(/^Restore a backup/, 'backup.json', backupText.slice(0, 500));
@@ -31,6 +33,34 @@ export const dataTours: Record<string, Tour> = {
     await preview.press('Import 2 days');
     await preview.press('Delete all data');
     await inspect('delete-all');
+  },
+
+  async 'new-phone'(preview, inspect) {
+    await preview.open('fresh');
+    await preview.press('Restore from a backup');
+    await inspect('restore');
+    await preview.page.evaluate(() => {
+      Blob.prototype.text = () => new Promise(() => undefined);
+    });
+    await preview.chooseFile('Choose a backup', 'backup.json', '{}');
+    await inspect('progress');
+  },
+
+  async 'launch-failure'(preview, inspect) {
+    await preview.open('free');
+    await preview.page.evaluate(() =>
+      localStorage.setItem('unspent:activeGeneration', '{"formatVersion":2,"generation":1}'),
+    );
+    await preview.page.reload();
+    await preview.findByRole('button', 'Retry').waitFor();
+    await inspect('newer-format');
+    await preview.page.evaluate(() => {
+      Storage.prototype.getItem = (key) => {
+        throw new Error(`getItem failed for key=${key}`);
+      };
+    });
+    await preview.press('Retry');
+    await inspect('unreadable');
   },
 
   async recovery(preview, inspect) {
