@@ -19,7 +19,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   return (
-    <View className={clsx('grow justify-center', isShortScreen ? 'gap-3' : 'gap-5 py-4')}>
+    <View className={clsx('grow justify-center', isShortScreen ? 'gap-3 pb-2' : 'gap-5 py-4')}>
       <View className="items-center">
         <IconTile tone={tone} icon={icon} size={isShortScreen ? 48 : 72} />
       </View>

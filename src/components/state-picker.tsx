@@ -26,11 +26,7 @@ export function StatePicker({
 }: StatePickerProps): ReactElement {
   const colors = useColors();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={clsx('flex-row', hasLabels ? 'gap-1.5' : 'gap-1')}
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
       {ANSWERED_STATES.map((state) => {
         const style = DAY_STATE_STYLES[state];
         const isSelected = state === value;
@@ -46,7 +42,7 @@ export function StatePicker({
             onPress={() => onChange(state)}
             className={clsx(
               'items-center justify-center gap-1 border-2 active:opacity-60',
-              hasLabels ? 'min-w-[21%] grow rounded-button py-2' : 'h-11 w-11 rounded-field',
+              hasLabels ? 'flex-1 rounded-button py-2' : 'h-11 w-11 rounded-field',
               isDisabled && 'opacity-40',
             )}
             style={{
@@ -76,7 +72,7 @@ export function StatePicker({
 /** Names the columns of a list of right-aligned pickers that have no labels. */
 export function StateColumnHeadings(): ReactElement {
   return (
-    <View aria-hidden className="flex-row justify-end gap-1">
+    <View aria-hidden className="flex-row justify-end gap-1.5">
       {ANSWERED_STATES.map((state) => (
         <Text
           key={state}

@@ -23,7 +23,7 @@ test('retains onboarding, an answer and a corrected day after a restart', async 
 
   await expect(page.getByLabel('2 day run')).toBeVisible();
   await preview.press('Calendar', 'tab');
-  await expect(preview.findByRole('button', /Bus pass \$14\.99/)).toBeVisible();
+  await expect(preview.findByRole('button', /\$14\.99 Bus pass/)).toBeVisible();
 });
 
 test('shows the previous month on a swipe', async ({ preview }) => {

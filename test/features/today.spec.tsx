@@ -40,7 +40,7 @@ describe('answering', () => {
 
     await pressButton('Yes');
 
-    expect(screen.getByText('18 of 21 days this month were no-spend.')).toBeVisible();
+    expect(screen.getByText('No-spend: 18 of 21 days this month')).toBeVisible();
   });
 
   it('counts the month from the first day for a new user', async () => {
@@ -48,7 +48,7 @@ describe('answering', () => {
 
     await pressButton('Yes');
 
-    expect(screen.getByText('2 of 3 days this month were no-spend.')).toBeVisible();
+    expect(screen.getByText('No-spend: 2 of 3 days this month')).toBeVisible();
   });
 
   it('restores the streak when a spent today is frozen', async () => {

@@ -40,9 +40,10 @@ export const dataFlows: Record<string, ScreenFlow> = {
     await preview.press('Restore from a backup');
     await inspect('restore');
     await preview.page.evaluate(() => {
-      Blob.prototype.text = () => new Promise(() => undefined);
+      Blob.prototype.arrayBuffer = () => new Promise(() => undefined);
     });
     await preview.chooseFile('Choose a backup', 'backup.json', '{}');
+    await preview.findText('Reading the file').waitFor();
     await inspect('progress');
   },
 

@@ -112,7 +112,7 @@ export function BackfillSheet({ navigation, route }: RouteProps<'Backfill'>): Re
       )}
       <Text variant="detail" color="muted" className="px-1">
         {unansweredDates.length > 0
-          ? `${formatCount(unansweredDates.length, 'day')} without an answer. Answered days stay as they are.`
+          ? `${formatCount(unansweredDates.length, 'day')} to answer. The rest stay as they are.`
           : `Every day since ${formatDate(startDate, 'long')} has an answer.`}
       </Text>
       {latestDate && findFreezeViolation(latestDate, context) === 'freezes' && (

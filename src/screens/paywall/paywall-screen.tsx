@@ -74,7 +74,7 @@ export function PaywallScreen({
         )}
         {isShortScreen && <ProBenefits />}
       </ScrollContent>
-      <View className="px-4">
+      <View className="-mt-2 bg-background px-4 pt-2">
         {isPro ? (
           <Button label="Continue" onPress={resumeBlockedAction} />
         ) : (

@@ -52,7 +52,7 @@ function selectSubtitle(state: RootState, record: DayRecord): string {
       const monthRecords = selectVisibleRecords(state, startDate, record.date);
       const noSpendDayCount = countNoSpendDays(monthRecords);
       if (noSpendDayCount === 0) return 'Tomorrow is a fresh start.';
-      return `${noSpendDayCount} of ${countDaysBetween(startDate, record.date) + 1} days this month were no-spend.`;
+      return `No-spend: ${noSpendDayCount} of ${countDaysBetween(startDate, record.date) + 1} days this month`;
     }
   }
 }

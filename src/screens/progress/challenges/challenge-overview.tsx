@@ -68,7 +68,7 @@ export function ChallengeOverview({
       ) : (
         <StatusGrid dates={dates} columnCount={COLUMN_COUNT} size="regular" />
       )}
-      {progress.phase === 'active' && (
+      {progress.phase === 'active' && targetNoSpendDays === 0 && (
         <Text variant="detail" color="muted">
           {noSpendText}
           {stateCounts.frozen > 0 && ` · ${stateCounts.frozen} frozen`}

@@ -95,7 +95,7 @@ export function InsightsView(): ReactElement {
         <EmptyState
           icon="stats-chart-outline"
           title="Nothing to chart yet"
-          message="Trends come from answered days, and savings from what you note or let go."
+          message="Answer a few days, and note what you saved, to fill this in."
         >
           <Button
             label="Go to Today"
