@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { SectionTitle } from '../../components/section-title';
-import { SummaryCard } from '../../components/summary-row';
-import { selectVisibleRecords } from '../../store/days/daySelectors';
+import { DeferredContent } from '../../components/deferred-content';
 import { selectRegion, selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectFormatters } from '../../store/settings/formatSelectors';
@@ -14,21 +11,18 @@ import {
   type MonthKey,
   shiftMonth,
 } from '../../utils/dateKey';
-import { useOpenDayEditor } from '../day/useOpenDayEditor';
 import { WeekGrid } from '../day/week-grid';
+import { MonthNotes } from './month-notes';
 import { PeriodCard } from './period-card';
 import { PeriodCounts } from './period-counts';
 
 type MonthViewProps = { month: MonthKey; onChangeMonth(month: MonthKey): void };
 
 export function MonthView({ month, onChangeMonth }: MonthViewProps): ReactElement {
-  const { formatDate, formatMonth, formatMoney } = useAppSelector(selectFormatters);
+  const { formatMonth } = useAppSelector(selectFormatters);
   const { firstWeekday } = useAppSelector(selectRegion);
   const today = useAppSelector(selectToday);
-  const { startDate, endDate } = getMonthRange(month);
-  const records = useAppSelector((state) => selectVisibleRecords(state, startDate, endDate));
-  const openDayEditor = useOpenDayEditor();
-  const notedRecords = records.filter((record) => record.note).reverse();
+  const range = getMonthRange(month);
 
   return (
     <>
@@ -40,24 +34,10 @@ export function MonthView({ month, onChangeMonth }: MonthViewProps): ReactElemen
       >
         <WeekGrid weeks={listMonthWeeks(month, firstWeekday)} firstWeekday={firstWeekday} />
       </PeriodCard>
-      <PeriodCounts startDate={startDate} endDate={endDate} />
-      {notedRecords.length > 0 && (
-        <View>
-          <SectionTitle title="Notes this month" />
-          <View className="gap-3">
-            {notedRecords.map(({ date, state, note, amount }) => (
-              <SummaryCard
-                key={date}
-                tone={state}
-                title={formatDate(date, 'weekdayShort')}
-                subtitle={note}
-                value={amount === undefined ? undefined : formatMoney(amount)}
-                onPress={() => openDayEditor(date)}
-              />
-            ))}
-          </View>
-        </View>
-      )}
+      <DeferredContent>
+        <PeriodCounts {...range} />
+        <MonthNotes {...range} />
+      </DeferredContent>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { ChipGroup } from '../../../components/chip';
+import { DeferredContent } from '../../../components/deferred-content';
 import { EmptyState } from '../../../components/empty-state';
 import { ScrollContent } from '../../../components/screen';
 import { StatCard } from '../../../components/stat-card';
@@ -87,9 +88,11 @@ export function InsightsView(): ReactElement {
         // The key clears the tapped bars when the period changes.
         <View key={period} className="gap-3">
           <TrendCards records={records} />
-          <StreakHistoryCard startDate={summary.range.startDate} />
-          <SavingsCard summary={summary} />
-          <CategorySplitCard records={records} />
+          <DeferredContent>
+            <StreakHistoryCard startDate={summary.range.startDate} />
+            <SavingsCard summary={summary} />
+            <CategorySplitCard records={records} />
+          </DeferredContent>
         </View>
       ) : (
         <EmptyState
