@@ -95,6 +95,11 @@ export default defineConfig(
           selector: `JSXOpeningElement:not([name.name=/^(${CLASS_NAME_COMPONENTS.join('|')})$/]) > JSXAttribute[name.name='className']`,
           message: 'NativeWind does not style this component on a phone. Use `style`.',
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A string outside Text is an error on a phone.',
+        },
         { selector: "Literal[value='web']", message: 'Browser stand-ins belong in dev/.' },
       ],
     },

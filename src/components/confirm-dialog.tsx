@@ -67,7 +67,7 @@ function ConfirmDialog({
   );
 }
 
-// On iOS a modal route can cover the root view, so the dialog is attached to the window.
+// On iOS the dialog is attached to the window, above any presented view controller.
 const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** Draws dialogs as an overlay, because iOS cannot dismiss a Modal and a modal route at once. */

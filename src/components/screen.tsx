@@ -17,7 +17,6 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
           role="heading"
           variant="title"
           numberOfLines={2}
-
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="shrink text-center"
         >

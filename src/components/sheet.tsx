@@ -97,7 +97,6 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           onLayout={revealFocusedInput}
         >
-          {' '}
           <View
             ref={contentRef}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}

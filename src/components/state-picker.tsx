@@ -56,7 +56,6 @@ export function StatePicker({
                 variant="captionStrong"
                 color={isSelected ? style.color : 'text'}
                 numberOfLines={1}
-
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {style.label}

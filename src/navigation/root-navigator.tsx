@@ -76,7 +76,7 @@ export function RootNavigator({ onReady }: { onReady?(): void }): ReactElement {
         <Stack.Screen name="WaitHistory" component={WaitHistoryScreen} />
         <Stack.Screen name="ChallengeDetail" component={ChallengeDetailScreen} />
 
-        {/* On iOS, only a contained modal stays below the toasts and dialogs of the root view. */}
+        {/* On iOS, an ordinary modal would cover the toasts of the root view. */}
         <Stack.Group
           screenOptions={{ presentation: 'containedModal', animation: 'slide_from_bottom' }}
         >

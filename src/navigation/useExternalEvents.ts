@@ -37,22 +37,16 @@ export function useExternalEvents(navigation: RouteProps<'Tabs'>['navigation']):
     return store.getState();
   }
 
-  const openWidgetConflict = useEffectEvent(() => {
-    const conflict = selectFirstWidgetConflict(store.getState());
-    if (!conflict) return;
-    const { id, date, state } = conflict;
-    navigation.navigate('ConfirmAnswer', { date, proposedState: state, widgetAnswerId: id });
-  });
-
-  const showTab = useEffectEvent((params: NavigatorScreenParams<TabParamList>) => {
-    navigation.popTo('Tabs', params);
-    openWidgetConflict();
-  });
+  /** An open confirmation of a widget conflict takes precedence over any tab. */
+  function showTab(params: NavigatorScreenParams<TabParamList>): void {
+    if (!selectFirstWidgetConflict(store.getState())) navigation.popTo('Tabs', params);
+  }
 
   function openConfirmation(date: DateKey, proposedState?: AnsweredState): void {
     const state = store.getState();
-    if (date > selectToday(state) || date === selectFirstWidgetConflict(state)?.date) return;
-    if (selectIsDateLocked(state, date)) navigation.navigate('Paywall', { limit: 'history' });
+    if (date === selectFirstWidgetConflict(state)?.date) return;
+    if (date > selectToday(state)) showTab({ screen: 'Today' });
+    else if (selectIsDateLocked(state, date)) navigation.navigate('Paywall', { limit: 'history' });
     else navigation.navigate('ConfirmAnswer', { date, proposedState });
   }
 
@@ -66,18 +60,23 @@ export function useExternalEvents(navigation: RouteProps<'Tabs'>['navigation']):
       return;
     }
 
-    showTab({ screen: 'Today' });
     const record = selectDayRecord(state, date);
+    const isConflict = answer && record && answer !== record.state;
+    const isEarlierQuestion = !answer && !record && date !== selectQuestionDate(state);
+    if (isConflict || isEarlierQuestion) {
+      openConfirmation(date, answer);
+      return;
+    }
+
+    showTab({ screen: 'Today' });
     if (answer && !record) saveDay({ date, state: answer });
-    else if (answer && answer !== record?.state) openConfirmation(date, answer);
-    else if (!record && date !== selectQuestionDate(state)) openConfirmation(date);
   });
 
   const handleUrl = useEffectEvent(async (url: string) => {
     await refreshState();
-    showTab({ screen: 'Today' });
     const date = dateKeySchema.safeParse(url.replace(DAY_URL_PREFIX, '')).data;
     if (date) openConfirmation(date);
+    else showTab({ screen: 'Today' });
   });
 
   useEffect(
@@ -85,5 +84,10 @@ export function useExternalEvents(navigation: RouteProps<'Tabs'>['navigation']):
     [store],
   );
   useEffect(() => system.addUrlListener((url) => handleUrl(url)), [system]);
-  useEffect(() => openWidgetConflict(), [widgetConflict]);
+
+  useEffect(() => {
+    if (!widgetConflict) return;
+    const { id, date, state } = widgetConflict;
+    navigation.navigate('ConfirmAnswer', { date, proposedState: state, widgetAnswerId: id });
+  }, [navigation, widgetConflict]);
 }

@@ -139,6 +139,19 @@ describe('purchase', () => {
     expect(screen.getByText(/^The store turned this down/)).toBeVisible();
   });
 
+  it('repeats a failed restore on Retry', async () => {
+    const billing = await openPaywall((fakeBilling) => {
+      fakeBilling.setFailureMode('offline');
+      fakeBilling.setState('lifetime');
+    });
+    await pressButton('Restore');
+    billing.setFailureMode('none');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Pro · lifetime')).toBeVisible();
+  });
+
   it('reports that there is nothing to restore', async () => {
     await openPaywall();
 

@@ -53,14 +53,17 @@ describe('unreadable storage', () => {
     expect(services.storage.values.has('unspent:g1:settings')).toBe(true);
   });
 
-  it('opens the record on Retry once reading succeeds', async () => {
-    const { services } = await renderUnreadableApp();
-    services.storage.shouldFailRead = () => false;
+  it.each(['Retry', 'Go on with what is readable'])(
+    'opens the whole record on "%s" once reading succeeds',
+    async (buttonName) => {
+      const { services } = await renderUnreadableApp();
+      services.storage.shouldFailRead = () => false;
 
-    await pressButton('Retry');
+      await pressButton(buttonName);
 
-    expect(screen.getByLabelText('30 day run')).toBeVisible();
-  });
+      expect(screen.getByLabelText('30 day run')).toBeVisible();
+    },
+  );
 });
 
 describe('a damaged value', () => {

@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/screen';
 import { SegmentedSwitch } from '../../components/segmented-switch';
 import { getFreeWindowStartDate } from '../../models/limits';
 import { TabScreen } from '../../navigation/tab-screen';
+import { selectIsPro } from '../../store/billing/entitlementSlice';
 import { selectHistoryStartDate } from '../../store/days/daySelectors';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -25,6 +26,7 @@ const VIEW_LABELS = { month: 'Month', year: 'Year' };
 export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
+  const isPro = useAppSelector(selectIsPro);
   const historyStartDate = useAppSelector(selectHistoryStartDate);
 
   const [view, setView] = useState<keyof typeof VIEW_LABELS>('month');
@@ -39,7 +41,9 @@ export function CalendarScreen(): ReactElement {
 
   function openBackfill(): void {
     const weekEarlier = shiftDate(historyStartDate, -DAYS_PER_WEEK);
-    const startDate = getLaterDate(weekEarlier, getFreeWindowStartDate(today));
+    const startDate = isPro
+      ? weekEarlier
+      : getLaterDate(weekEarlier, getFreeWindowStartDate(today));
     navigation.navigate('Backfill', { startDate, canChangeStartDate: true });
   }
 

@@ -40,12 +40,7 @@ export function PeriodCard({
       <View collapsable={false} className="rounded-card bg-card px-2.5 pb-2.5 pt-1.5">
         <View className="flex-row items-center justify-between">
           <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-          <Text
-            role="heading"
-
-            variant="title"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {title}
           </Text>
           <IconButton

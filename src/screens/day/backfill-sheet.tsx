@@ -110,14 +110,18 @@ export function BackfillSheet({ navigation, route }: RouteProps<'Backfill'>): Re
           />
         </PickerRow>
       )}
-      <Text variant="detail" color="muted" className="px-1">
-        {unansweredDates.length > 0
-          ? `${formatCount(unansweredDates.length, 'day')} to answer. The rest stay as they are.`
-          : `Every day since ${formatDate(startDate, 'long')} has an answer.`}
-      </Text>
-      {latestDate && findFreezeViolation(latestDate, context) === 'freezes' && (
-        <FreezeHint date={latestDate} violation="freezes" />
-      )}
+      {/* One line of fixed height, so that the rows do not move between two taps. */}
+      <View className="min-h-10 justify-center">
+        {latestDate && findFreezeViolation(latestDate, context) === 'freezes' ? (
+          <FreezeHint date={latestDate} violation="freezes" />
+        ) : (
+          <Text variant="detail" color="muted" className="px-1">
+            {unansweredDates.length > 0
+              ? `${formatCount(unansweredDates.length, 'day')} to answer. The rest stay as they are.`
+              : `Every day since ${formatDate(startDate, 'long')} has an answer.`}
+          </Text>
+        )}
+      </View>
       <View className="gap-1.5">
         {listedDates.length > 0 && <StateColumnHeadings />}
         {listedDates.slice(0, rowCount).map((date) => (

@@ -30,10 +30,9 @@ export function ConfirmAnswerSheet({
 
   useEffect(() => {
     if (!widgetAnswerId) return undefined;
-    return navigation.addListener('beforeRemove', ({ data }) => {
-      // POP_TO comes from a link or a notification, not from the user's decision.
-      if (data.action.type !== 'POP_TO') dispatch(widgetConflictResolved(widgetAnswerId));
-    });
+    return navigation.addListener('beforeRemove', () =>
+      dispatch(widgetConflictResolved(widgetAnswerId)),
+    );
   }, [dispatch, navigation, widgetAnswerId]);
 
   function submitAnswer(state: AnsweredState): void {

@@ -30,8 +30,7 @@ function SubscribeButton({ offer, onPress }: { offer: Offer; onPress(): void }):
 
 /** The latest store outcome, above the button that buys the selected plan. */
 export function PurchaseAction(paywall: PaywallState): ReactElement {
-  const { offers, outcome, selectedPlanId, reloadOffers, startPurchase, retryLastOperation } =
-    paywall;
+  const { offers, outcome, selectedPlanId, startPurchase, retryFailedRequests } = paywall;
   const offer = offers?.find(({ planId }) => planId === selectedPlanId);
   const message = outcome && BILLING_MESSAGES[outcome];
   const isConnectionError = outcome === 'unreachable' || outcome === 'timeout';
@@ -43,7 +42,9 @@ export function PurchaseAction(paywall: PaywallState): ReactElement {
           isAnnounced
           isWarning={isConnectionError || outcome === 'refused'}
           action={
-            isConnectionError && offer ? { label: 'Retry', onPress: retryLastOperation } : undefined
+            isConnectionError && offer
+              ? { label: 'Retry', onPress: retryFailedRequests }
+              : undefined
           }
         />
       )}
@@ -53,7 +54,7 @@ export function PurchaseAction(paywall: PaywallState): ReactElement {
         <Button
           label={offers ? 'Retry' : 'Loading prices'}
           isBusy={!offers}
-          onPress={reloadOffers}
+          onPress={retryFailedRequests}
         />
       )}
     </View>

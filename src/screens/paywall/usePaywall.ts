@@ -17,10 +17,9 @@ export type PaywallState = {
   outcome: BillingOutcome | undefined;
   selectedPlanId: PlanId;
   selectPlan(planId: PlanId): void;
-  reloadOffers(): void;
   startPurchase(): void;
   startRestore(): void;
-  retryLastOperation(): void;
+  retryFailedRequests(): void;
 };
 
 export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => void): PaywallState {
@@ -28,7 +27,7 @@ export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => vo
   const [offers, setOffers] = useState<Offer[]>();
   const [outcome, setOutcome] = useState<BillingOutcome>();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
-  const [lastOperation, setLastOperation] = useState<Operation>('restore');
+  const [lastOperation, setLastOperation] = useState<Operation>();
 
   const requestOffers = useCallback(() => {
     void dispatch(loadOffers()).then((result) => {
@@ -41,6 +40,7 @@ export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => vo
   function reloadOffers(): void {
     setOffers(undefined);
     setOutcome(undefined);
+    setLastOperation(undefined);
     requestOffers();
   }
 
@@ -62,9 +62,11 @@ export function usePaywall(onUnlocked: (outcome: 'purchased' | 'restored') => vo
       setSelectedPlanId(planId);
       if (offers?.length === 0) reloadOffers();
     },
-    reloadOffers,
     startPurchase: () => runOperation('purchase'),
     startRestore: () => runOperation('restore'),
-    retryLastOperation: () => runOperation(lastOperation),
+    retryFailedRequests() {
+      if (offers?.length === 0) reloadOffers();
+      if (lastOperation) void runOperation(lastOperation);
+    },
   };
 }

@@ -31,6 +31,10 @@ function describeDamagedName(name: string): string {
   return SLICE_LABELS[name] ?? 'the app’s own notes';
 }
 
+function describeDamagedNames(names: string[]): string {
+  return names.map(describeDamagedName).join(' and ');
+}
+
 function describeProblem({ status, damagedNames }: ReturnType<typeof selectStorageState>): {
   title: string;
   message: string;
@@ -45,7 +49,7 @@ function describeProblem({ status, damagedNames }: ReturnType<typeof selectStora
   if (status === 'damaged') {
     return {
       title: 'Part of your record is damaged',
-      message: `Unspent can’t fully read ${damagedNames.map(describeDamagedName).join(' or ')}. Nothing has been changed or deleted.`,
+      message: `Unspent can’t fully read ${describeDamagedNames(damagedNames)}. Nothing has been changed or deleted.`,
     };
   }
   return {
@@ -67,9 +71,11 @@ export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>): ReactEle
   }
 
   async function confirmReadableData(): Promise<void> {
+    // A read failure can be transient, in which case nothing has to be set aside.
+    if (await dispatch(loadAppData())) return;
     const isConfirmed = await requestConfirmation({
       title: 'Go on with what is readable?',
-      message: `You keep ${formatCount(recordCount, 'answered day')}. The damaged part is set aside on this phone, and you can still share it from Settings.`,
+      message: `You keep ${formatCount(recordCount, 'answered day')}. What can’t be read of ${describeDamagedNames(storageState.damagedNames)} is set aside on this phone, and you can still share it from Settings.`,
       confirmLabel: 'Go on',
     });
     if (isConfirmed && !(await dispatch(acceptReadableData()))) showToast(WRITE_FAILURE_MESSAGE);

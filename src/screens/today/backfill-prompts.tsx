@@ -8,15 +8,15 @@ import { Text } from '../../components/text';
 import { selectCanFreezeDate } from '../../store/days/daySelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectFormatters } from '../../store/settings/formatSelectors';
-import { countDaysBetween, type DateKey, type DateRange, getWeekday } from '../../utils/dateKey';
+import { countDaysBetween, type DateKey, type DateRange } from '../../utils/dateKey';
 import { useDayActions } from '../day/useDayActions';
 
 export function GapNotice({ startDate, endDate }: DateRange): ReactElement {
   const navigation = useNavigation();
-  const { formatWeekday } = useAppSelector(selectFormatters);
+  const { formatDate } = useAppSelector(selectFormatters);
   const subject =
     startDate === endDate
-      ? `${formatWeekday(getWeekday(startDate), 'long')} has`
+      ? `${formatDate(startDate, 'long')} has`
       : `${countDaysBetween(startDate, endDate) + 1} days have`;
   return (
     <Notice

@@ -6,10 +6,12 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import type { IconName } from '../../components/icon';
 import { SummaryRow } from '../../components/summary-row';
-import { selectTodayRecord } from '../../store/days/daySelectors';
+import { selectIsPro } from '../../store/billing/entitlementSlice';
+import { selectDayRecord } from '../../store/days/daySelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/settings/settingsSlice';
 import { dismissBackupPrompt, selectIsBackupDue } from '../../store/transfer/backupPrompt';
+import type { DateKey } from '../../utils/dateKey';
 import { useBackupExport } from '../transfer/useFileExport';
 
 type SuggestionCardProps = {
@@ -44,13 +46,14 @@ function SuggestionCard({
   );
 }
 
-/** Shows at most one dismissible card, and only once today is answered. */
-export function Suggestions(): ReactElement | null {
+/** Shows at most one dismissible card, and only once `date` is answered. */
+export function Suggestions({ date }: { date: DateKey }): ReactElement | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isBackupDue = useAppSelector(selectIsBackupDue);
   const { isWidgetHintDismissed, isProLapseNoticeDue } = useAppSelector(selectSettings);
-  const todayRecord = useAppSelector(selectTodayRecord);
+  const record = useAppSelector((state) => selectDayRecord(state, date));
+  const isPro = useAppSelector(selectIsPro);
   const { startExport } = useBackupExport();
 
   function dismissWidgetHint(): void {
@@ -62,8 +65,8 @@ export function Suggestions(): ReactElement | null {
     navigation.navigate('WidgetGuide');
   }
 
-  if (!todayRecord) return null;
-  if (isProLapseNoticeDue) {
+  if (!record) return null;
+  if (isProLapseNoticeDue && !isPro) {
     return (
       <SuggestionCard
         icon="sparkles-outline"
@@ -87,7 +90,7 @@ export function Suggestions(): ReactElement | null {
       />
     );
   }
-  if (isWidgetHintDismissed || todayRecord.source === 'widget') return null;
+  if (isWidgetHintDismissed || record.source === 'widget') return null;
   return (
     <SuggestionCard
       icon="apps-outline"

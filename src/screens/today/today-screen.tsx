@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../../components/button';
 import { ScrollContent } from '../../components/screen';
 import { useDialSize } from '../../components/useDialSize';
+import type { AnsweredState } from '../../models/dayRecord';
 import { TabScreen } from '../../navigation/tab-screen';
 import {
   selectQuestionDate,
@@ -11,6 +13,7 @@ import {
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectFormatters } from '../../store/settings/formatSelectors';
+import { useDayActions } from '../day/useDayActions';
 import { useOpenDayEditor } from '../day/useOpenDayEditor';
 import { AnswerCard } from './answer-card';
 import { GapNotice, YesterdayCard } from './backfill-prompts';
@@ -18,6 +21,7 @@ import { ChallengeLink } from './challenge-link';
 import { StreakPanel } from './streak-panel';
 import { Suggestions } from './suggestions';
 import { UrgeLinks } from './urge-links';
+import { useDisplayedDate } from './useDisplayedDate';
 
 const MAX_DIAL_SIZE = 256;
 /** The header, the best-streak bar, the question card and the tab bar. */
@@ -30,21 +34,37 @@ export function TodayScreen(): ReactElement {
   const questionDate = useAppSelector(selectQuestionDate);
   const unansweredYesterday = useAppSelector(selectUnansweredYesterday);
   const gap = useAppSelector(selectRecentGap);
+  const { date, setAnsweredDate } = useDisplayedDate();
+  const { answerDay } = useDayActions();
   const openDayEditor = useOpenDayEditor();
   const hasYesterdayCard = unansweredYesterday !== undefined && questionDate === today;
   const dialSize = useDialSize(
     MAX_DIAL_SIZE,
     RESERVED_HEIGHT + (hasYesterdayCard ? YESTERDAY_CARD_HEIGHT : 0),
   );
+  const editDay = (): void => openDayEditor(date);
+
+  function handleAnswer(state: AnsweredState): void {
+    if (date !== today) setAnsweredDate(date);
+    answerDay(date, state);
+  }
 
   return (
     <TabScreen title={formatDate(today, 'full')}>
       <ScrollContent>
-        <StreakPanel dialSize={dialSize} onLongPress={() => openDayEditor(questionDate)} />
+        <StreakPanel dialSize={dialSize} onLongPress={editDay} />
         {gap && gap.startDate !== unansweredYesterday && <GapNotice {...gap} />}
         {hasYesterdayCard && <YesterdayCard date={unansweredYesterday} />}
-        <AnswerCard key={today} />
-        <Suggestions />
+        <AnswerCard date={date} onAnswer={handleAnswer} onEdit={editDay} />
+        {date !== questionDate && (
+          <Button
+            variant="outline"
+            size="small"
+            label="Answer for today now"
+            onPress={() => setAnsweredDate(undefined)}
+          />
+        )}
+        <Suggestions date={date} />
         <UrgeLinks />
         <ChallengeLink />
       </ScrollContent>

@@ -5,7 +5,7 @@ import { dateKeySchema } from '../../models/fieldSchemas';
 import { getReminderId, isReminderId, planReminders, type Reminder } from '../../models/reminder';
 import { type DateKey, shiftDate } from '../../utils/dateKey';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { toLocalDateTime } from '../../utils/zonedTime';
+import { type TimeOfDay, toLocalDateTime } from '../../utils/zonedTime';
 import type { ClockService } from '../clock/clockService';
 import {
   buildReminderRequest,
@@ -67,6 +67,10 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     isRegistered = true;
   }
 
+  function buildTriggerKey(time: TimeOfDay): string {
+    return `${time} ${clock.getTimeZone()}`;
+  }
+
   async function replaceReminders(
     reminders: Reminder[],
     retainedIds: string[] = [],
@@ -80,7 +84,7 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
         await Notifications.cancelScheduledNotificationAsync(id);
     }
     for (const reminder of reminders) {
-      const triggerKey = `${reminder.fireAt.time} ${timeZone}`;
+      const triggerKey = buildTriggerKey(reminder.fireAt.time);
       if (pendingIds.includes(reminder.id) && triggerKeysById.get(reminder.id) === triggerKey)
         continue;
       await Notifications.scheduleNotificationAsync(buildReminderRequest(reminder, timeZone));
@@ -98,10 +102,10 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     scheduleDaily: (time, answeredDates) =>
       enqueue(async () => {
         const now = toLocalDateTime(clock.getNow(), clock.getTimeZone());
-        await replaceReminders(
-          planReminders(time, answeredDates, now),
-          listOverdueIds(now.date, answeredDates),
+        const retainedIds = listOverdueIds(now.date, answeredDates).filter(
+          (id) => !triggerKeysById.has(id) || triggerKeysById.get(id) === buildTriggerKey(time),
         );
+        await replaceReminders(planReminders(time, answeredDates, now), retainedIds);
         for (const date of answeredDates) {
           await Notifications.dismissNotificationAsync(getReminderId(date));
         }

@@ -1,4 +1,5 @@
 import { type AppData, createDefaultAppData } from '../../models/appData';
+import { countRecords } from '../../models/recordsByYear';
 import { type DamagedValue, NewerFormatError } from '../../services/storage/readStorage';
 import { appDataLoaded } from '../actions';
 import { entitlementChanged, selectEntitlement } from '../billing/entitlementSlice';
@@ -94,5 +95,8 @@ export function replaceAppData(
 
 /** Continues with the readable data. The damaged values are first copied to recovery keys. */
 export function acceptReadableData(): AppThunk<Promise<boolean>> {
-  return replaceAppData((currentData) => currentData);
+  return replaceAppData((data) => {
+    const onboarded = data.settings.onboarded || countRecords(data.recordsByYear) > 0;
+    return { ...data, settings: { ...data.settings, onboarded } };
+  });
 }

@@ -35,7 +35,7 @@ export function useWaitItemActions(): WaitItemActions {
       : 'Your day only changes if you say so.';
     return requestConfirmation({
       title: 'Record today as spent?',
-      message: `“${item.name}” will be marked as bought. ${effect}`,
+      message: `“${item.name}” is marked as bought either way. ${effect}`,
       confirmLabel: 'Record as spent',
       cancelLabel: 'Leave today as it is',
     });
