@@ -19,7 +19,7 @@ describe('calculateMonthlyTrend', () => {
 
 describe('calculateYearlyTrend', () => {
   it('counts each year', () => {
-    expect(calculateYearlyTrend(RECORDS)).toEqual([
+    expect(calculateYearlyTrend(calculateMonthlyTrend(RECORDS))).toEqual([
       { key: '2026', matchCount: 1, answeredCount: 2 },
       { key: '2027', matchCount: 1, answeredCount: 1 },
     ]);

@@ -42,9 +42,16 @@ export function calculateMonthlyTrend(sortedRecords: readonly DatedState[]): Buc
   return countByKey(months, sortedRecords, getMonthKey, isNoSpendDay);
 }
 
-export function calculateYearlyTrend(sortedRecords: readonly DatedState[]): Bucket<string>[] {
-  const years = new Set(sortedRecords.map((record) => getYearKey(record.date)));
-  return countByKey([...years], sortedRecords, getYearKey, isNoSpendDay);
+export function calculateYearlyTrend(monthlyTrend: readonly Bucket<MonthKey>[]): Bucket<string>[] {
+  const buckets = new Map<string, Bucket<string>>();
+  for (const month of monthlyTrend) {
+    const key = getYearKey(month.key);
+    const bucket = buckets.get(key) ?? { key, matchCount: 0, answeredCount: 0 };
+    bucket.matchCount += month.matchCount;
+    bucket.answeredCount += month.answeredCount;
+    buckets.set(key, bucket);
+  }
+  return [...buckets.values()];
 }
 
 export function calculateWeekdayPattern(

@@ -36,10 +36,11 @@ const MIN_YEARLY_BUCKET_COUNT = 3;
 
 function TrendCards({ records }: { records: DayRecord[] }): ReactElement {
   const { firstWeekday } = useAppSelector(selectRegion);
-  const yearlyTrend = calculateYearlyTrend(records);
+  const monthlyTrend = calculateMonthlyTrend(records);
+  const yearlyTrend = calculateYearlyTrend(monthlyTrend);
   return (
     <>
-      <MonthlyTrendCard buckets={calculateMonthlyTrend(records)} />
+      <MonthlyTrendCard buckets={monthlyTrend} />
       {yearlyTrend.length >= MIN_YEARLY_BUCKET_COUNT && <YearlyTrendCard buckets={yearlyTrend} />}
       <WeekdayPatternCard buckets={calculateWeekdayPattern(records, firstWeekday)} />
     </>
