@@ -13,14 +13,23 @@ import {
   findPeakWeekday,
 } from './insightText';
 
-export function MonthlyTrendCard({ buckets }: { buckets: Bucket<MonthKey>[] }): ReactElement {
-  const { formatMonth } = useAppSelector(selectFormatters);
-  const formatName = (month: MonthKey): string => formatMonth(month, 'full');
-  const formatLabel = (month: MonthKey): string =>
-    formatMonth(month, 'short') +
-    (buckets.length > MONTHS_PER_YEAR ? `\n${getYearKey(month)}` : '');
+type TrendCardProps = {
+  title: string;
+  unit: 'month' | 'year';
+  buckets: Bucket<string>[];
+  formatLabel(key: string): string;
+  formatName(key: string): string;
+};
+
+function TrendCard({
+  title,
+  unit,
+  buckets,
+  formatLabel,
+  formatName,
+}: TrendCardProps): ReactElement {
   return (
-    <ChartCard title="Monthly trend" summary={describeTrend(buckets, 'month', formatName)}>
+    <ChartCard title={title} summary={describeTrend(buckets, unit, formatName)}>
       <ColumnChart
         buckets={buckets}
         metric="noSpend"
@@ -32,17 +41,32 @@ export function MonthlyTrendCard({ buckets }: { buckets: Bucket<MonthKey>[] }): 
   );
 }
 
+export function MonthlyTrendCard({ buckets }: { buckets: Bucket<MonthKey>[] }): ReactElement {
+  const { formatMonth } = useAppSelector(selectFormatters);
+  const formatName = (month: MonthKey): string => formatMonth(month, 'full');
+  const formatLabel = (month: MonthKey): string =>
+    formatMonth(month, 'short') +
+    (buckets.length > MONTHS_PER_YEAR ? `\n${getYearKey(month)}` : '');
+  return (
+    <TrendCard
+      title="Monthly trend"
+      unit="month"
+      buckets={buckets}
+      formatLabel={formatLabel}
+      formatName={formatName}
+    />
+  );
+}
+
 export function YearlyTrendCard({ buckets }: { buckets: Bucket<string>[] }): ReactElement {
   return (
-    <ChartCard title="Year by year" summary={describeTrend(buckets, 'year', String)}>
-      <ColumnChart
-        buckets={buckets}
-        metric="noSpend"
-        defaultKey={findHighlightedKey(buckets, SCROLL_COLUMN_COUNT)}
-        formatLabel={String}
-        formatName={String}
-      />
-    </ChartCard>
+    <TrendCard
+      title="Year by year"
+      unit="year"
+      buckets={buckets}
+      formatLabel={String}
+      formatName={String}
+    />
   );
 }
 
