@@ -3,7 +3,7 @@ import { toTimestamp } from '../utils/zonedTime';
 import { sumAmounts } from './amount';
 import { countNoSpendDays, type DayRecord } from './dayRecord';
 import { findFirstRecordDate, listRecordsInRange, type RecordsByYear } from './recordsByYear';
-import { sumLetGoPrices, type WaitItem } from './waitItem';
+import { countLetGoItems, sumLetGoPrices, type WaitItem } from './waitItem';
 
 export type InsightPeriod = '30days' | '90days' | '12months' | 'allTime';
 
@@ -82,7 +82,7 @@ export function summarizePeriod(period: InsightPeriod, history: History): Period
     noSpendRate: calculateNoSpendRate(records),
     previousNoSpendRate: calculateNoSpendRate(previousRecords),
     savings: calculateSavings(records, waitItems),
-    letGoItemCount: waitItems.filter((item) => item.status === 'letGo').length,
+    letGoItemCount: countLetGoItems(waitItems),
     spentAmount: sumAmounts(spentRecords.map((record) => record.amount)),
   };
 }

@@ -1,6 +1,6 @@
 import { REMINDER_COUNT } from './reminder';
 import type { UrgeSession } from './urgeSession';
-import { isWaitItemOpen, type WaitItem } from './waitItem';
+import { countReadyItems, listOpenItems, type WaitItem } from './waitItem';
 
 export const TIMER_NOTIFICATION_ID = 'urge-timer';
 
@@ -19,10 +19,8 @@ export function planUrgeNotifications(
   waitItems: readonly WaitItem[],
   now: number,
 ): UrgeNotification[] {
-  const openItems = waitItems
-    .filter(isWaitItemOpen)
-    .sort((left, right) => left.dueAt - right.dueAt);
-  const dueCount = openItems.filter((item) => item.dueAt <= now).length;
+  const openItems = listOpenItems(waitItems);
+  const dueCount = countReadyItems(openItems, now);
   const notifications = openItems.slice(0, dueCount + MAX_WAIT_NOTIFICATION_COUNT).map((item) => ({
     id: `wait-item-${item.id}`,
     fireAt: item.dueAt,

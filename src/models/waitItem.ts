@@ -36,6 +36,15 @@ export function isWaitItemReady(item: WaitItem, now: number): boolean {
   return isWaitItemOpen(item) && item.dueAt <= now;
 }
 
+/** Sorted by `dueAt`, so the ready items come first. */
+export function listOpenItems(items: readonly WaitItem[]): WaitItem[] {
+  return items.filter(isWaitItemOpen).sort((left, right) => left.dueAt - right.dueAt);
+}
+
+export function countReadyItems(items: readonly WaitItem[], now: number): number {
+  return items.filter((item) => isWaitItemReady(item, now)).length;
+}
+
 export function createWaitItem(id: string, fields: WaitItemFields, now: number): WaitItem {
   return { id, ...fields, createdAt: now, dueAt: now + WAIT_DURATION_MS, status: 'waiting' };
 }
@@ -44,6 +53,10 @@ export function applyWaitDecision(item: WaitItem, decision: WaitDecision, now: n
   if (decision === 'waitAgain')
     return { ...item, status: 'waiting', dueAt: now + WAIT_DURATION_MS };
   return { ...item, status: decision, resolvedAt: now };
+}
+
+export function countLetGoItems(items: readonly WaitItem[]): number {
+  return items.filter((item) => item.status === 'letGo').length;
 }
 
 export function sumLetGoPrices(items: readonly Pick<WaitItem, 'status' | 'price'>[]): number {

@@ -3,9 +3,11 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { canAddWaitItem } from '../../models/limits';
 import {
   applyWaitDecision,
+  countLetGoItems,
+  countReadyItems,
   createWaitItem,
   isWaitItemOpen,
-  isWaitItemReady,
+  listOpenItems,
   sumLetGoPrices,
   type WaitDecision,
   type WaitItem,
@@ -35,14 +37,11 @@ export const { waitItemSaved, waitItemDeleted } = waitItemsSlice.actions;
 
 export const selectWaitItems = (state: RootState): WaitItem[] => state.waitItems;
 
-/** Sorted by `dueAt`, so the ready items come first. */
-export const selectOpenWaitItems = createSelector([selectWaitItems], (items) =>
-  items.filter(isWaitItemOpen).sort((left, right) => left.dueAt - right.dueAt),
-);
+export const selectOpenWaitItems = createSelector([selectWaitItems], listOpenItems);
 
 export const selectReadyItemCount = createSelector(
   [selectOpenWaitItems, selectNow],
-  (items, now) => items.filter((item) => isWaitItemReady(item, now)).length,
+  countReadyItems,
 );
 
 export const selectResolvedWaitItems = createSelector([selectWaitItems], (items) =>
@@ -52,7 +51,7 @@ export const selectResolvedWaitItems = createSelector([selectWaitItems], (items)
 );
 
 export const selectLetGoSummary = createSelector([selectWaitItems], (items) => ({
-  itemCount: items.filter((item) => item.status === 'letGo').length,
+  itemCount: countLetGoItems(items),
   totalAmount: sumLetGoPrices(items),
 }));
 
