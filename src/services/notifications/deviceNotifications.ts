@@ -42,6 +42,10 @@ function listOverdueIds(today: DateKey, answeredDates: readonly DateKey[]): stri
     .map(getReminderId);
 }
 
+function buildTriggerKey(time: TimeOfDay, timeZone: string): string {
+  return `${time} ${timeZone}`;
+}
+
 async function listScheduledIds(): Promise<string[]> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map((request) => request.identifier);
@@ -67,10 +71,6 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     isRegistered = true;
   }
 
-  function buildTriggerKey(time: TimeOfDay): string {
-    return `${time} ${clock.getTimeZone()}`;
-  }
-
   async function replaceReminders(
     reminders: Reminder[],
     retainedIds: string[] = [],
@@ -84,7 +84,7 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
         await Notifications.cancelScheduledNotificationAsync(id);
     }
     for (const reminder of reminders) {
-      const triggerKey = buildTriggerKey(reminder.fireAt.time);
+      const triggerKey = buildTriggerKey(reminder.fireAt.time, timeZone);
       if (pendingIds.includes(reminder.id) && triggerKeysById.get(reminder.id) === triggerKey)
         continue;
       await Notifications.scheduleNotificationAsync(buildReminderRequest(reminder, timeZone));
@@ -101,9 +101,11 @@ export function createDeviceNotifications(clock: ClockService): NotificationServ
     getPermissionStatus: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
     scheduleDaily: (time, answeredDates) =>
       enqueue(async () => {
-        const now = toLocalDateTime(clock.getNow(), clock.getTimeZone());
+        const timeZone = clock.getTimeZone();
+        const now = toLocalDateTime(clock.getNow(), timeZone);
+        const triggerKey = buildTriggerKey(time, timeZone);
         const retainedIds = listOverdueIds(now.date, answeredDates).filter(
-          (id) => !triggerKeysById.has(id) || triggerKeysById.get(id) === buildTriggerKey(time),
+          (id) => !triggerKeysById.has(id) || triggerKeysById.get(id) === triggerKey,
         );
         await replaceReminders(planReminders(time, answeredDates, now), retainedIds);
         for (const date of answeredDates) {

@@ -36,8 +36,10 @@ export const selectDayRuleContext = createSelector(
   (recordsByYear, today, isPro): DayRuleContext => ({ recordsByYear, today, isPro }),
 );
 
-export const selectCanFreezeDate = (state: RootState, date: DateKey): boolean =>
-  canFreezeDate(date, selectDayRuleContext(state));
+export const selectCanFreezeDate = createSelector(
+  [(_state: RootState, date: DateKey) => date, selectDayRuleContext],
+  canFreezeDate,
+);
 
 export const selectIsDateLocked = (state: RootState, date: DateKey): boolean =>
   isDateLocked(date, selectToday(state), selectIsPro(state));
