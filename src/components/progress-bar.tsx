@@ -6,24 +6,26 @@ import Svg, { Rect } from 'react-native-svg';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useColors';
 
+const BAR_HEIGHT = 8;
 const MIN_VISIBLE_PERCENT = 3;
 
-type ProgressBarProps = { fraction: number; color?: ColorName; height?: number };
+type ProgressBarProps = { fraction: number; color?: ColorName };
 
 /** A decorative bar. The text beside it carries the value. */
-export function ProgressBar({
-  fraction,
-  color = 'progress',
-  height = 8,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ fraction, color = 'progress' }: ProgressBarProps): ReactElement {
   const colors = useColors();
   const percent = Math.min(100, Math.max(MIN_VISIBLE_PERCENT, fraction * 100));
   return (
     <View aria-hidden>
-      <Svg width="100%" height={height}>
-        <Rect width="100%" height={height} rx={height / 2} fill={colors.raised} />
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.raised} />
         {fraction > 0 && (
-          <Rect width={`${percent}%`} height={height} rx={height / 2} fill={colors[color]} />
+          <Rect
+            width={`${percent}%`}
+            height={BAR_HEIGHT}
+            rx={BAR_HEIGHT / 2}
+            fill={colors[color]}
+          />
         )}
       </Svg>
     </View>

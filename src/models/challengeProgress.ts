@@ -1,6 +1,7 @@
 import {
   countDaysBetween,
   type DateKey,
+  DAYS_PER_WEEK,
   getEarlierDate,
   getMonthKey,
   getMonthRange,
@@ -8,7 +9,7 @@ import {
   shiftDateByYears,
 } from '../utils/dateKey';
 import type { Challenge } from './challenge';
-import { countNoSpendDays, countStates, type DayRecord, type StateCounts } from './dayRecord';
+import { countNoSpendDays, countStates, type StateCounts } from './dayRecord';
 import { calculateSavings, filterItemsResolvedIn, type History, type Savings } from './insights';
 import { listRecordsInRange } from './recordsByYear';
 
@@ -24,7 +25,6 @@ export type ChallengeProgress = {
   endDate: DateKey;
   /** The days that have begun, today included. */
   elapsedDayCount: number;
-  records: DayRecord[];
   stateCounts: StateCounts;
   noSpendDayCount: number;
   savings: Savings;
@@ -55,7 +55,6 @@ export function calculateChallengeProgress(
     phase: getChallengePhase(challenge, history.today),
     endDate,
     elapsedDayCount: Math.max(0, countDaysBetween(startDate, lastCountedDate) + 1),
-    records,
     stateCounts: countStates(records),
     noSpendDayCount: countNoSpendDays(records),
     savings: calculateSavings(records, resolvedItems),
@@ -63,7 +62,7 @@ export function calculateChallengeProgress(
 }
 
 export function getPresetPeriod(preset: ChallengePreset, today: DateKey): ChallengePeriod {
-  if (preset === 'week') return { startDate: today, lengthDays: 7 };
+  if (preset === 'week') return { startDate: today, lengthDays: DAYS_PER_WEEK };
   if (preset === 'year') {
     return { startDate: today, lengthDays: countDaysBetween(today, shiftDateByYears(today, 1)) };
   }

@@ -29,9 +29,10 @@ export const dayRecordSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type DayRecord = z.infer<typeof dayRecordSchema>;
+export type DatedState = Pick<DayRecord, 'date' | 'state'>;
 
 /** An omitted field retains its stored value; a field set to `undefined` is cleared. */
-export type DayChange = Pick<DayRecord, 'date' | 'state'> &
+export type DayChange = DatedState &
   Partial<Pick<DayRecord, 'amount' | 'savedAmount' | 'categoryIds' | 'note' | 'source'>>;
 
 export type StateCounts = Record<AnsweredState, number>;

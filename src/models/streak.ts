@@ -1,9 +1,8 @@
 import { countDaysBetween, type DateKey, toDayIndex } from '../utils/dateKey';
-import type { DayRecord } from './dayRecord';
+import type { DatedState } from './dayRecord';
 
 export type Streak = { startDate: DateKey; endDate: DateKey; dayCount: number };
 export type StreakSummary = { currentStreak: number; bestStreak: number; streaks: Streak[] };
-type DatedState = Pick<DayRecord, 'date' | 'state'>;
 
 /** Finds the streaks in `records` of any order, oldest first. Records after `today` do not count. */
 export function findStreaks(records: readonly DatedState[], today: DateKey): Streak[] {

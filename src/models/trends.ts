@@ -6,9 +6,7 @@ import {
   listWeekdays,
   type MonthKey,
 } from '../utils/dateKey';
-import { type DayRecord, isNoSpendDay } from './dayRecord';
-
-type DatedState = Pick<DayRecord, 'date' | 'state'>;
+import { type DatedState, isNoSpendDay } from './dayRecord';
 
 /** `matchCount` of `answeredCount` days matched: no-spend days in a trend, spent days by weekday. */
 export type Bucket<TKey> = { key: TKey; matchCount: number; answeredCount: number };

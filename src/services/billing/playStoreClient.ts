@@ -44,7 +44,7 @@ function selectOffer(product: PlayProduct): { offer: Offer; offerToken: string }
     const offer = toOffer(planId, playOffer);
     return offer ? [{ offer, offerToken: playOffer.offerToken }] : [];
   });
-  return candidates.sort((a, b) => b.offer.trialDayCount - a.offer.trialDayCount)[0];
+  return candidates.sort((left, right) => right.offer.trialDayCount - left.offer.trialDayCount)[0];
 }
 
 function toSubscription(purchase: PlayPurchase): StoreSubscription | undefined {

@@ -140,7 +140,10 @@ export async function readStoredState(storage: KeyValueStorage): Promise<StoredS
   };
 }
 
-/** Returns every stored value of the app without validation, recovery copies included. An unreadable one is null. */
+/**
+ * Returns every stored value of the app without validation, recovery copies included.
+ * An unreadable value is null.
+ */
 export async function readRawValues(storage: KeyValueStorage): Promise<Record<string, unknown>> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   return Object.fromEntries(
